@@ -1,0 +1,3 @@
+export * from './contactName';
+export * from './emailAddress';
+export * from './phoneNumber';

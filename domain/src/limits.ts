@@ -1,0 +1,12 @@
+export const MAX_NAME_LENGTH = 200;
+export const MAX_EMAIL_ADDRESS_LENGTH = 254;
+export const MAX_SUBJECT_LENGTH = 500;
+export const MAX_URL_LENGTH = 2_000;
+export const MAX_MESSAGE_LENGTH = 10_000;
+export const MAX_NOTE_LENGTH = 50_000;
+export const MAX_SUMMARY_LENGTH = 300;
+export const MAX_PHONE_COUNT = 50;
+export const MAX_EMAIL_COUNT = 50;
+export const MAX_LIST_NAME_LENGTH = 40;
+export const MAX_LIST_MEMBER_COUNT = 20_000;
+export const MAX_IMPORT_FILE_BYTES = 50 * 1024 * 1024;

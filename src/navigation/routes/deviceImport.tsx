@@ -1,0 +1,7 @@
+import {Stack} from '../stack';
+
+export type DeviceImportRoutes = {
+  DeviceImport: undefined;
+};
+
+export const deviceImportScreens = <Stack.Group>{null}</Stack.Group>;

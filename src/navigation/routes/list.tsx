@@ -1,0 +1,7 @@
+import {Stack} from '../stack';
+
+export type ListRoutes = {
+  ListDetail: {listId: string};
+};
+
+export const listScreens = <Stack.Group>{null}</Stack.Group>;

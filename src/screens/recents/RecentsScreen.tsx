@@ -1,0 +1,3 @@
+export function RecentsScreen(): null {
+  return null;
+}
