@@ -1,1 +1,4 @@
-export {};
+export * from './industries';
+export * from './itemKinds';
+export * from './mediaUrl';
+export * from './playbookForms';
