@@ -1,1 +1,4 @@
-export {};
+export * from './dueLabels';
+export * from './duePresets';
+export * from './reminderPlan';
+export * from './taskForms';
