@@ -9,6 +9,21 @@ import {buildTextSchema, idSchema, nameSchema, ownedDocumentSchema, timeSchema} 
 
 export const roleSchema = z.enum(['admin', 'employee', 'partner']);
 
+const vcardRunSchema = z.object({
+  id: idSchema,
+  /** The user's contacts when the run started. Each is either attempted or skipped. */
+  contactCount: z.number().int(),
+  attemptedCount: z.number().int(),
+  skippedCount: z.number().int(),
+  sentCount: z.number().int(),
+  /** The attempts that are known to have delivered nothing. */
+  undeliveredCount: z.number().int(),
+  /** Contacts are claimed in id order, and those up to this id are never claimed again. */
+  lastContactId: idSchema.nullable(),
+  isFinished: z.boolean(),
+  updatedAt: timeSchema,
+});
+
 // Either the server or a phone can write this document first, so every field has a default.
 export const userSchema = ownedDocumentSchema.extend({
   email: buildTextSchema(MAX_EMAIL_ADDRESS_LENGTH).default(''),
@@ -27,10 +42,13 @@ export const userSchema = ownedDocumentSchema.extend({
 
   companyId: idSchema.nullable().default(null),
   role: roleSchema.nullable().default(null),
+  /** When the last vCard run that counts towards the 24-hour limit started. */
   lastVcardRunAt: timeSchema.nullable().default(null),
+  vcardRun: vcardRunSchema.nullable().default(null),
 });
 
-export const USER_SERVER_FIELDS = ['companyId', 'role', 'lastVcardRunAt'];
+export const USER_SERVER_FIELDS = ['companyId', 'role', 'lastVcardRunAt', 'vcardRun'];
 
 export type Role = z.infer<typeof roleSchema>;
 export type User = z.infer<typeof userSchema>;
+export type VcardRun = z.infer<typeof vcardRunSchema>;

@@ -1,0 +1,13 @@
+/** Why an account or vCard function refused a request. It is sent as the error's `details.reason`. */
+export type AccountRefusalReason =
+  | 'rateLimited'
+  | 'emailNotSent'
+  | 'linkExpired'
+  | 'codeExpired'
+  | 'wrongCode'
+  | 'tooManyGuesses'
+  | 'accountNotFound'
+  | 'recentSignInRequired'
+  | 'emailNotConfirmed'
+  | 'profileIncomplete'
+  | 'vcardRunTooSoon';

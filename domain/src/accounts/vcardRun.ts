@@ -1,0 +1,47 @@
+import {z} from 'zod';
+import {idSchema, type User} from '../model';
+import {getProfileCard, type Profile} from './profile';
+
+const VCARD_RUN_INTERVAL_MS = 24 * 60 * 60 * 1000;
+// The ids of one run are stored in one Firestore document, which holds 1 MiB.
+const MAX_EXCLUDED_CONTACT_COUNT = 20_000;
+
+export const sendVcardsRequestSchema = z.object({
+  /** Repeating the id of the current run resumes that run. */
+  runId: idSchema,
+  excludedContactIds: z
+    .array(idSchema)
+    .max(
+      MAX_EXCLUDED_CONTACT_COUNT,
+      `You can leave out up to ${MAX_EXCLUDED_CONTACT_COUNT.toLocaleString('en-US')} people.`,
+    ),
+});
+
+export type SendVcardsRequest = z.infer<typeof sendVcardsRequestSchema>;
+
+/** Returns when `user` may start another vCard run, or null when one is allowed at `now`. */
+export function getNextVcardRunTime(
+  user: Pick<User, 'lastVcardRunAt'>,
+  now: number,
+): number | null {
+  if (user.lastVcardRunAt === null) {
+    return null;
+  }
+  const nextRunAt = user.lastVcardRunAt + VCARD_RUN_INTERVAL_MS;
+  return nextRunAt > now ? nextRunAt : null;
+}
+
+/** Returns the email that carries the vCard of `sender`. The preview and the server both use it. */
+export function buildVcardMessage(
+  sender: Profile,
+  recipientFirstName: string,
+): {subject: string; text: string} {
+  return {
+    subject: `Contact details for ${sender.name}`,
+    text: [
+      recipientFirstName ? `Hi ${recipientFirstName},` : 'Hello,',
+      'My contact card is attached. Open it to save my details to your address book.',
+      `Best regards,\n${getProfileCard(sender).firstName}`,
+    ].join('\n\n'),
+  };
+}
