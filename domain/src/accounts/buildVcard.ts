@@ -12,6 +12,7 @@ const TYPES_BY_LABEL = {
     ['work', 'WORK'],
     ['home', 'HOME'],
     ['fax', 'FAX'],
+    ['main', 'MAIN'],
   ]),
   EMAIL: new Map([
     ['work', 'WORK'],
@@ -32,7 +33,7 @@ function escapeValue(text: string): string {
 }
 
 function formatPhoneValue({e164, extension, rawText}: ContactPhone): string {
-  return e164 && extension ? `${e164} x${extension}` : (e164 ?? rawText);
+  return e164 && extension ? `${e164} ext. ${extension}` : (e164 ?? rawText);
 }
 
 /** Writes `label` as a standard TYPE where one exists, and otherwise as a grouped X-ABLABEL. */
@@ -43,8 +44,8 @@ function addLabelledProperty(
   const {name, label} = property;
   const value = escapeValue(property.value);
   const type = TYPES_BY_LABEL[name].get(label);
-  if (type) {
-    card.addCustomProperty({name, value, params: `TYPE=${type}`});
+  if (type || label === 'other') {
+    card.addCustomProperty({name, value, params: type ? `TYPE=${type}` : ''});
     return;
   }
   const group = `item${property.groupNumber}`;
