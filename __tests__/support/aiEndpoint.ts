@@ -1,0 +1,13 @@
+import {PORTS} from '../../dev/ports';
+import type {RecordedAiRequest, ScriptedAiReply} from '../../dev/servers/fakeAiServer';
+import {callControlApi} from './controlApi';
+
+/** Returns the requests to the fake AI endpoint whose messages contain `marker`. */
+export function listAiRequests(marker: string): Promise<RecordedAiRequest[]> {
+  return callControlApi(PORTS.ai, `/requests?marker=${encodeURIComponent(marker)}`);
+}
+
+/** Sets the reply to the next request whose messages contain `marker`. */
+export async function scriptAiReply(marker: string, reply: ScriptedAiReply): Promise<void> {
+  await callControlApi(PORTS.ai, '/replies', {marker, reply});
+}
