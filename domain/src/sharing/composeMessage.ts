@@ -1,0 +1,42 @@
+import type {PlaybookItem} from '../model';
+import {findLinkKeys} from './links';
+import type {MergeValues} from './mergeFields';
+import {type RenderedTemplate, renderTemplate} from './renderTemplate';
+
+type MessageTemplate = Pick<PlaybookItem, 'title' | 'subject' | 'body' | 'mediaUrl'>;
+
+export interface ComposedMessage extends RenderedTemplate {
+  subject: string;
+}
+
+/** Replaces each run of white space or control characters with one space, as a header needs. */
+export function collapseToSingleLine(text: string): string {
+  return text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
+}
+
+/** Adds `mediaUrl` on a line of its own unless `text` already contains that link. */
+export function appendMediaLink(text: string, mediaUrl: string | null): string {
+  if (!mediaUrl || text.split(/\s/).includes(mediaUrl)) {
+    return text;
+  }
+  const [mediaLinkKey] = findLinkKeys(mediaUrl);
+  return findLinkKeys(text).includes(mediaLinkKey) ? text : `${text.trimEnd()}\n${mediaUrl}`.trim();
+}
+
+/** Fills the item's subject, which defaults to its title, and its body. Appends no link. */
+export function renderItem(item: MessageTemplate, values: MergeValues): ComposedMessage {
+  const subject = renderTemplate(item.subject?.trim() || item.title, values);
+  const body = renderTemplate(item.body, values);
+  return {
+    subject: collapseToSingleLine(subject.text),
+    text: body.text.trim(),
+    unknownFields: [...new Set([...subject.unknownFields, ...body.unknownFields])],
+    emptyFields: [...new Set([...subject.emptyFields, ...body.emptyFields])],
+  };
+}
+
+/** Returns the item's message as its recipient reads it, with the media link included once. */
+export function composeMessage(item: MessageTemplate, values: MergeValues): ComposedMessage {
+  const message = renderItem(item, values);
+  return {...message, text: appendMediaLink(message.text, item.mediaUrl)};
+}
