@@ -1,0 +1,74 @@
+import {createHash} from 'node:crypto';
+import {normalizeEmailAddress} from '@pitchfolio/domain';
+import {
+  type DocumentData,
+  type DocumentReference,
+  FieldValue,
+  type SetOptions,
+  Timestamp,
+} from 'firebase-admin/firestore';
+import {firestore} from '../common/admin';
+import {addSyncedAt} from '../common/documents';
+import {generateBounceToken} from './bounceToken';
+import type {SendOutcome} from './sendOutcome';
+
+const BOUNCE_TOKEN_TTL_MS = 30 * 24 * 60 * 60 * 1000;
+
+/** A Transaction or a WriteBatch. */
+interface DocumentWriter {
+  set(reference: DocumentReference, data: DocumentData, options: SetOptions): unknown;
+}
+
+interface BounceTarget {
+  ownerId: string;
+  address: string;
+  /** Absent for mail that is not a share. */
+  attempt?: {shareId: string; attemptNumber: number};
+}
+
+export interface BounceTokenDocument extends BounceTarget {
+  /** True once a failure has been recorded for the message. */
+  isReported: boolean;
+  expiresAt: Timestamp;
+}
+
+export function getBounceTokenReference(token: string): DocumentReference {
+  return firestore.collection('bounceTokens').doc(token);
+}
+
+/** Stores and returns the token that identifies one message in a later bounce report. */
+export function createBounceToken(writer: DocumentWriter, target: BounceTarget): string {
+  const token = generateBounceToken();
+  const tokenDocument: BounceTokenDocument = {
+    ...target,
+    isReported: false,
+    expiresAt: Timestamp.fromMillis(Date.now() + BOUNCE_TOKEN_TTL_MS),
+  };
+  writer.set(getBounceTokenReference(token), tokenDocument, {});
+  return token;
+}
+
+export function getEmailScoreReference(ownerId: string, address: string): DocumentReference {
+  // An address can contain "/", which a document id cannot.
+  const addressHash = createHash('sha256').update(normalizeEmailAddress(address)).digest('hex');
+  return firestore.collection('emailScores').doc(`${ownerId}_${addressHash}`);
+}
+
+/** Counts an accepted message, or marks a failed address as bounced. Ignores other outcomes. */
+export function recordEmailScore(
+  writer: DocumentWriter,
+  ownerId: string,
+  address: string,
+  outcome: SendOutcome,
+): void {
+  if (outcome !== 'accepted' && outcome !== 'addressFailure') {
+    return;
+  }
+  const changes =
+    outcome === 'accepted' ? {sendCount: FieldValue.increment(1)} : {sendCount: 0, bounced: true};
+  writer.set(
+    getEmailScoreReference(ownerId, address),
+    addSyncedAt({ownerId, address: normalizeEmailAddress(address), ...changes}),
+    {merge: true},
+  );
+}
