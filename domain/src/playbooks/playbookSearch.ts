@@ -1,0 +1,24 @@
+import type {Playbook, PlaybookItem} from '../model';
+import {foldText} from '../text';
+
+/**
+ * Returns the `items` that hold every one of `searchTerms` missing from the playbook's name and
+ * industry: an empty list when none is missing, and null when the playbook does not match.
+ */
+export function searchPlaybook(
+  playbook: Playbook,
+  items: PlaybookItem[],
+  searchTerms: string[],
+): PlaybookItem[] | null {
+  const playbookText = foldText(`${playbook.name} ${playbook.industry ?? ''}`);
+  const remainingTerms = searchTerms.filter(term => !playbookText.includes(term));
+  if (remainingTerms.length === 0) {
+    return [];
+  }
+
+  const matchingItems = items.filter(item => {
+    const itemText = foldText(`${item.title} ${item.subject ?? ''} ${item.body}`);
+    return remainingTerms.every(term => itemText.includes(term));
+  });
+  return matchingItems.length > 0 ? matchingItems : null;
+}
