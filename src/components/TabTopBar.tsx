@@ -1,0 +1,31 @@
+import {DrawerActions, useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {navigationStrings} from '../constants/strings/navigation';
+import type {IconAction} from './IconButton';
+import {TopBar} from './TopBar';
+
+interface TabTopBarProps {
+  title: string;
+  /** Drawn before the bell. */
+  actions?: IconAction[];
+}
+
+/** The top bar of a tab: the side-menu button and the Notifications bell. */
+export function TabTopBar({title, actions = []}: TabTopBarProps): ReactElement {
+  const navigation = useNavigation();
+  const unreadCount = 0;
+  const menuAction: IconAction = {
+    icon: 'menu',
+    label: navigationStrings.openMenu,
+    onPress: () => navigation.dispatch(DrawerActions.openDrawer()),
+  };
+  const notificationsAction: IconAction = {
+    icon: 'bell-outline',
+    label: navigationStrings.formatNotificationsLabel(unreadCount),
+    badgeCount: unreadCount,
+    onPress: () => navigation.navigate('Notifications'),
+  };
+  return (
+    <TopBar title={title} leadingAction={menuAction} actions={[...actions, notificationsAction]} />
+  );
+}
