@@ -259,8 +259,13 @@ service cloud.firestore {
           && isText(data.body, 10000)
           && isTextOrNull(data.mediaUrl, 2000)
           && data.position is number
-          && (!getChangedFields().hasAny(['playbookId'])
-            || getAfter(getPlaybookPath(data)).data.ownerId == request.auth.uid);
+          && (!getChangedFields().hasAny(['playbookId']) || !isInForeignPlaybook(data));
+      }
+
+      // A playbook that was created and deleted offline reaches the server after its first items.
+      function isInForeignPlaybook(item) {
+        return existsAfter(getPlaybookPath(item))
+          && getAfter(getPlaybookPath(item)).data.ownerId != request.auth.uid;
       }
 
       allow read: if isOwnerRead() || isPublishedToCaller(get(getPlaybookPath(resource.data)).data);
@@ -272,7 +277,8 @@ service cloud.firestore {
       function isValidNewShare(data) {
         return changesOnly([
             'contactId', 'playbookId', 'itemId', 'itemTitle', 'channel', 'address', 'subject',
-            'finalText', 'isCopyRequested', 'status', 'failureReason', 'retryCount', 'createdAt'
+            'finalText', 'isCopyRequested', 'status', 'failureReason', 'isFailureDismissed',
+            'retryCount', 'createdAt'
           ])
           && isId(data.contactId)
           && isId(data.playbookId)
@@ -284,15 +290,17 @@ service cloud.firestore {
           && isText(data.finalText, 10000)
           && data.isCopyRequested is bool
           && isTextOrNull(data.failureReason, 200)
+          && data.get('isFailureDismissed', false) is bool
           && data.retryCount is int
           && data.createdAt is int;
       }
 
       function isValidQueueUpdate(data) {
-        return changesOnly(['status', 'failureReason', 'retryCount'])
+        return changesOnly(['status', 'failureReason', 'isFailureDismissed', 'retryCount'])
           && resource.data.status in ['queued', 'failed']
           && data.status in ['queued', 'failed']
           && isTextOrNull(data.failureReason, 200)
+          && data.get('isFailureDismissed', false) is bool
           && data.retryCount is int;
       }
 

@@ -1,1 +1,3 @@
-export {};
+export * from './company';
+export * from './inviteCode';
+export * from './requests';
