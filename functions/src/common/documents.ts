@@ -1,7 +1,7 @@
-import {COLLECTION_SCHEMAS, type CollectionName, type DocumentOf} from '@pitchfolio/domain';
+import {type CollectionName, type DocumentOf, parseStoredDocument} from '@pitchfolio/domain';
 import {type DocumentSnapshot, FieldValue} from 'firebase-admin/firestore';
 
-/** Returns the document in `snapshot`, or null when it is missing or a tombstone. */
+/** Returns the document in `snapshot`, or null when it is missing, malformed or a tombstone. */
 export function parseDocument<Name extends CollectionName>(
   collection: Name,
   snapshot: DocumentSnapshot,
@@ -10,7 +10,7 @@ export function parseDocument<Name extends CollectionName>(
   if (!data || data.isDeleted) {
     return null;
   }
-  return COLLECTION_SCHEMAS[collection].parse({...data, id: snapshot.id}) as DocumentOf<Name>;
+  return parseStoredDocument(collection, snapshot.id, data);
 }
 
 /** Adds the `syncedAt` timestamp, without which phones do not download a server write. */

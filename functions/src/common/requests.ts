@@ -1,4 +1,4 @@
-import {type User, userSchema} from '@pitchfolio/domain';
+import {parseStoredDocument, type User} from '@pitchfolio/domain';
 import {type CallableRequest, HttpsError} from 'firebase-functions/https';
 import type {z} from 'zod';
 import {firestore} from './admin';
@@ -30,5 +30,9 @@ export async function authenticateCaller(request: CallableRequest): Promise<User
     throw new HttpsError('unauthenticated', `The session of user ${uid} has ended`);
   }
   // A client can write the stored `email`, so the token's address replaces it.
-  return userSchema.parse({...data, id: uid, ownerId: uid, email: token.email});
+  const user = parseStoredDocument('users', uid, {...data, ownerId: uid, email: token.email});
+  if (!user) {
+    throw new HttpsError('data-loss', `The document of user ${uid} is malformed`);
+  }
+  return user;
 }

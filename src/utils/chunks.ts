@@ -1,0 +1,12 @@
+export function splitIntoChunks<Item>(items: Item[], chunkSize: number): Item[][] {
+  const chunks: Item[][] = [];
+  for (let index = 0; index < items.length; index += chunkSize) {
+    chunks.push(items.slice(index, index + chunkSize));
+  }
+  return chunks;
+}
+
+/** Lets touches and rendering run between two chunks of bulk work. */
+export function yieldToEventLoop(): Promise<void> {
+  return new Promise(resolve => setTimeout(resolve, 0));
+}
