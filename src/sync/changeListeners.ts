@@ -1,0 +1,35 @@
+import {COLLECTION_NAMES, type CollectionName} from '@pitchfolio/domain';
+import {type DownloadCursor, listenToLatestChange} from '../api/documentDownload';
+import type {Unsubscribe} from '../utils/emitter';
+import {findDownloadCursor} from './download';
+import type {SyncContext} from './syncContext';
+
+interface ChangeObserver {
+  /** The server has a change in `collection` that is not downloaded yet. */
+  onCollectionChange(collection: CollectionName): void;
+  onConnectionChange(isConnected: boolean): void;
+  onError(): void;
+}
+
+export function listenToChanges(context: SyncContext, observer: ChangeObserver): Unsubscribe {
+  async function compareWithCursor(
+    collection: CollectionName,
+    latestChange: DownloadCursor,
+  ): Promise<void> {
+    const cursor = await findDownloadCursor(context, collection);
+    if (JSON.stringify(cursor) !== JSON.stringify(latestChange)) {
+      observer.onCollectionChange(collection);
+    }
+  }
+
+  const unsubscribers = COLLECTION_NAMES.map(collection =>
+    listenToLatestChange(context, collection, {
+      onLatestChange: latestChange =>
+        compareWithCursor(collection, latestChange).catch(context.reportError),
+      // All listeners share one connection, so one of them reports it.
+      onConnectionChange: collection === 'users' ? observer.onConnectionChange : undefined,
+      onError: observer.onError,
+    }),
+  );
+  return () => unsubscribers.forEach(unsubscribe => unsubscribe());
+}

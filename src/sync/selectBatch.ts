@@ -1,0 +1,36 @@
+import type {OutboxEntry} from '../database/repositories/outbox';
+
+export const MAX_BATCH_WRITE_COUNT = 400;
+
+// A request can hold 10 MiB, and a character can take three bytes.
+const MAX_BATCH_PAYLOAD_LENGTH = 2_500_000;
+
+function countWrites(entry: OutboxEntry): number {
+  const hasRemovals =
+    entry.operation === 'update' &&
+    Object.values(entry.payload.elements).some(change => change.removed.length > 0);
+  return hasRemovals ? 2 : 1;
+}
+
+/**
+ * Returns the leading whole transactions of `entries` that fit one batch. Only a transaction that
+ * is larger than a batch by itself is split.
+ */
+export function selectBatch(entries: OutboxEntry[]): OutboxEntry[] {
+  let writeCount = 0;
+  let payloadLength = 0;
+  for (const [index, entry] of entries.entries()) {
+    writeCount += countWrites(entry);
+    payloadLength += entry.payloadLength;
+    if (writeCount > MAX_BATCH_WRITE_COUNT || payloadLength > MAX_BATCH_PAYLOAD_LENGTH) {
+      const transactionStartIndex = entries.findIndex(
+        other => other.transactionId === entry.transactionId,
+      );
+      return entries.slice(
+        0,
+        transactionStartIndex > 0 ? transactionStartIndex : Math.max(index, 1),
+      );
+    }
+  }
+  return entries;
+}

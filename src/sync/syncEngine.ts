@@ -1,0 +1,195 @@
+import {COLLECTION_NAMES, type CollectionName} from '@pitchfolio/domain';
+import {
+  endAuthSession,
+  fetchIsSessionValid,
+  isAccessError,
+  isConnectionError,
+  setFirestoreOnline,
+  subscribeToIdentity,
+} from '../api/connection';
+import {requeueOutboxEntries} from '../database/repositories/outbox';
+import {resetUnreadableDocuments} from '../database/repositories/staleDocuments';
+import type {Unsubscribe} from '../utils/emitter';
+import {createSerialRunner} from '../utils/serialRunner';
+import {listenToChanges} from './changeListeners';
+import {createStatusTracker} from './statusTracker';
+import type {SyncContext} from './syncContext';
+import {readIsRestored, runSyncCycle} from './syncCycle';
+import type {SyncControl} from './syncStatus';
+
+export interface SyncEngine extends SyncControl {
+  start(): Unsubscribe;
+}
+
+const MIN_RETRY_DELAY_MS = 1_000;
+const MAX_RETRY_DELAY_MS = 60_000;
+// On a stalled network Auth takes a minute to load its session. The status says "Offline" sooner.
+const AUTH_LOAD_TIMEOUT_MS = 10_000;
+
+/** Decides when a sync cycle runs: after an edit, a server change, a reconnection or a failure. */
+export async function createSyncEngine(context: SyncContext): Promise<SyncEngine> {
+  const {database, firebase, network, userId} = context;
+  const tracker = createStatusTracker(database, {
+    isOnline: network.isOnline(),
+    isRestored: await readIsRestored(context),
+  });
+  await database.runTransaction(resetUnreadableDocuments);
+  await tracker.refreshCounts();
+
+  const changedCollections = new Set<CollectionName>(COLLECTION_NAMES);
+  const requestCycle = createSerialRunner(attemptCycle);
+  let stopListeners: Unsubscribe | null = null;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let retryDelayMs = MIN_RETRY_DELAY_MS;
+  let isRequeueRequested = false;
+
+  function canSync(): boolean {
+    const {isSignedIn, isOnline} = tracker.getConditions();
+    return isSignedIn === true && isOnline;
+  }
+
+  function markAllCollectionsChanged(): void {
+    COLLECTION_NAMES.forEach(collection => changedCollections.add(collection));
+  }
+
+  function scheduleRetry(): void {
+    clearTimeout(retryTimer);
+    retryTimer = setTimeout(requestCycle, retryDelayMs);
+    retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+  }
+
+  function closeListeners(): void {
+    stopListeners?.();
+    stopListeners = null;
+  }
+
+  function openListeners(): void {
+    stopListeners ??= listenToChanges(context, {
+      onCollectionChange(collection) {
+        changedCollections.add(collection);
+        void requestCycle();
+      },
+      onConnectionChange(isServerReachable) {
+        if (isServerReachable && !tracker.getConditions().isServerReachable) {
+          void requestCycle();
+        }
+        tracker.update({isServerReachable});
+      },
+      onError() {
+        closeListeners();
+        markAllCollectionsChanged();
+        scheduleRetry();
+      },
+    });
+  }
+
+  /** Returns false, and signs out, when the server has ended the session. */
+  async function runAuthenticatedCycle(): Promise<boolean> {
+    try {
+      await runSyncCycle(context, tracker, changedCollections);
+      if (isRequeueRequested) {
+        isRequeueRequested = false;
+        await database.runTransaction(requeueOutboxEntries);
+        await runSyncCycle(context, tracker, changedCollections);
+      }
+      return true;
+    } catch (error) {
+      if (!canSync() || !isAccessError(error) || (await fetchIsSessionValid(firebase, userId))) {
+        throw error;
+      }
+      await endAuthSession(firebase);
+      return false;
+    }
+  }
+
+  function handleCycleFailure(error: unknown): void {
+    if (isConnectionError(error)) {
+      tracker.update({isServerReachable: false});
+    } else {
+      tracker.update({hasFailed: true});
+      context.reportError(error);
+    }
+    scheduleRetry();
+  }
+
+  async function attemptCycle(): Promise<boolean> {
+    if (!canSync()) {
+      return false;
+    }
+    tracker.update({isCycleComplete: false});
+    try {
+      openListeners();
+      if (await runAuthenticatedCycle()) {
+        retryDelayMs = MIN_RETRY_DELAY_MS;
+        tracker.completeCycle();
+        return true;
+      }
+    } catch (error) {
+      if (canSync()) {
+        handleCycleFailure(error);
+      }
+    }
+    markAllCollectionsChanged();
+    return false;
+  }
+
+  async function syncNow(): Promise<boolean> {
+    await firebase.auth.authStateReady();
+    markAllCollectionsChanged();
+    // An upload that has lost its connection stays pending, so the status also ends the wait.
+    return canSync() && tracker.raceWithInterruption(requestCycle());
+  }
+
+  function handleNetworkChange(isOnline: boolean): void {
+    setFirestoreOnline(firebase, isOnline).catch(context.reportError);
+    tracker.update({isOnline, isServerReachable: true, isCycleComplete: false});
+    markAllCollectionsChanged();
+    void requestCycle();
+  }
+
+  function handleCommit(changedTables: Set<string>): void {
+    if (changedTables.has('outbox')) {
+      tracker.update({isCycleComplete: false});
+      tracker.refreshCounts().catch(context.reportError);
+      void requestCycle();
+    }
+  }
+
+  function start(): Unsubscribe {
+    const authLoadTimer = setTimeout(
+      () => tracker.update({isServerReachable: false}),
+      AUTH_LOAD_TIMEOUT_MS,
+    );
+    const unsubscribers = [
+      subscribeToIdentity(firebase, identity => {
+        clearTimeout(authLoadTimer);
+        closeListeners();
+        tracker.update({isSignedIn: identity?.userId === userId, isCycleComplete: false});
+        void requestCycle();
+      }),
+      network.subscribe(handleNetworkChange),
+      database.subscribe(handleCommit),
+    ];
+    handleNetworkChange(network.isOnline());
+
+    return () => {
+      unsubscribers.forEach(unsubscribe => unsubscribe());
+      closeListeners();
+      clearTimeout(authLoadTimer);
+      clearTimeout(retryTimer);
+      tracker.update({isOnline: false});
+    };
+  }
+
+  return {
+    start,
+    getStatus: tracker.getStatus,
+    subscribeToStatus: tracker.subscribe,
+    subscribeToCycles: tracker.subscribeToCycles,
+    syncNow,
+    retryDeniedChanges() {
+      isRequeueRequested = true;
+      return syncNow();
+    },
+  };
+}
