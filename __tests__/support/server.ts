@@ -1,0 +1,114 @@
+import {randomUUID} from 'node:crypto';
+import type {User} from '@pitchfolio/domain';
+import {deleteApp, initializeApp} from 'firebase/app';
+import {
+  collection,
+  connectFirestoreEmulator,
+  doc,
+  getDocFromServer,
+  getDocsFromServer,
+  getFirestore,
+  query,
+  serverTimestamp,
+  setDoc,
+  setLogLevel,
+  terminate,
+  where,
+} from 'firebase/firestore';
+import {EMULATOR_PROJECT_ID, getLoopbackUrl, LOOPBACK_HOST, PORTS} from '../../dev/ports';
+
+export interface TestAccount {
+  userId: string;
+  email: string;
+  password: string;
+}
+
+// The SDK logs each denied write and lost connection, which tests cause on purpose.
+setLogLevel('silent');
+
+const adminApp = initializeApp({projectId: EMULATOR_PROJECT_ID}, 'admin');
+
+/** A Firestore client to which the emulator applies no rules. */
+export const adminFirestore = getFirestore(adminApp);
+connectFirestoreEmulator(adminFirestore, LOOPBACK_HOST, PORTS.firestore, {mockUserToken: 'owner'});
+
+afterAll(async () => {
+  await terminate(adminFirestore);
+  await deleteApp(adminApp);
+});
+
+export async function readServerDocument(collectionName: string, id: string) {
+  return (await getDocFromServer(doc(adminFirestore, collectionName, id))).data();
+}
+
+/** Returns the raw documents of `ownerId`, tombstones included, each with its `id`. */
+export async function readServerDocuments(collectionName: string, ownerId: string) {
+  const snapshot = await getDocsFromServer(
+    query(collection(adminFirestore, collectionName), where('ownerId', '==', ownerId)),
+  );
+  return snapshot.docs.map((document): Record<string, any> => ({
+    ...document.data(),
+    id: document.id,
+  }));
+}
+
+/** Merges `fields` into a document as a function would, so that phones download it. */
+export function writeServerDocument(collectionName: string, id: string, fields: object) {
+  return setDoc(
+    doc(adminFirestore, collectionName, id),
+    {...fields, syncedAt: serverTimestamp()},
+    {merge: true},
+  );
+}
+
+/** Calls an administrative method of the Auth emulator, such as `accounts:update`. */
+export async function callAuthEmulator(method: string, body: object) {
+  const response = await fetch(
+    `${getLoopbackUrl(PORTS.auth)}/identitytoolkit.googleapis.com/v1/projects/${EMULATOR_PROJECT_ID}/${method}`,
+    {
+      method: 'POST',
+      headers: {authorization: 'Bearer owner', 'content-type': 'application/json'},
+      body: JSON.stringify(body),
+    },
+  );
+  if (!response.ok) {
+    throw new Error(
+      `Auth emulator method ${method} returned ${response.status}: ${await response.text()}`,
+    );
+  }
+  return response.json();
+}
+
+export interface TestAccountOptions {
+  isEmailConfirmed?: boolean;
+  /** Overrides fields of Alex Moreno's complete profile. Null leaves the account without one. */
+  profile?: Partial<User> | null;
+}
+
+export async function createTestAccount({
+  isEmailConfirmed = true,
+  profile,
+}: TestAccountOptions = {}): Promise<TestAccount> {
+  const email = `seller-${randomUUID()}@brightline.example`;
+  const password = randomUUID();
+  const {localId: userId} = await callAuthEmulator('accounts', {
+    email,
+    password,
+    emailVerified: isEmailConfirmed,
+  });
+  if (profile !== null) {
+    await writeServerDocument('users', userId, {
+      ownerId: userId,
+      email,
+      name: 'Alex Moreno',
+      title: 'Account Executive',
+      org: 'Brightline',
+      phones: ['+1 415 555 0100'],
+      emails: [email],
+      regionCode: 'US',
+      isOnboarded: true,
+      ...profile,
+    });
+  }
+  return {userId, email, password};
+}

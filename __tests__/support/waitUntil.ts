@@ -1,0 +1,16 @@
+const POLL_INTERVAL_MS = 25;
+
+/** Polls `getValue` until it returns a truthy value, and returns that value. */
+export async function waitUntil<Value>(getValue: () => Value | Promise<Value>, timeoutMs = 30_000) {
+  const deadline = Date.now() + timeoutMs;
+  for (;;) {
+    const value = await getValue();
+    if (value) {
+      return value;
+    }
+    if (Date.now() > deadline) {
+      throw new Error(`Condition was still falsy after ${timeoutMs} ms: ${getValue}`);
+    }
+    await new Promise(resolve => setTimeout(resolve, POLL_INTERVAL_MS));
+  }
+}

@@ -1,0 +1,10 @@
+import {useSyncExternalStore} from 'react';
+import type {SyncStatus} from '../sync/syncStatus';
+import {useServiceContext} from './useServiceContext';
+
+export type {SyncStatus};
+
+export function useSyncStatus(): SyncStatus {
+  const {sync} = useServiceContext();
+  return useSyncExternalStore(sync.subscribeToStatus, sync.getStatus);
+}
