@@ -87,9 +87,11 @@ export async function startTestMailServer(ports: {
 
   const smtpServer = new SMTPServer({
     authOptional: true,
-    disabledCommands: ['AUTH', 'STARTTLS'],
+    allowInsecureAuth: true,
+    disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
+    onAuth: ({username}, _session, callback) => callback(null, {user: username}),
     onRcptTo({address}, session, callback) {
       const recipient = address.toLowerCase();
       attemptCountsByRecipient.set(recipient, (attemptCountsByRecipient.get(recipient) ?? 0) + 1);

@@ -1,1 +1,1 @@
-export {};
+export {personalise} from './personalise';

@@ -1,4 +1,3 @@
-import {createHash} from 'node:crypto';
 import {normalizeEmailAddress} from '@pitchfolio/domain';
 import {
   type DocumentData,
@@ -6,9 +5,11 @@ import {
   FieldValue,
   type SetOptions,
   Timestamp,
+  type Transaction,
 } from 'firebase-admin/firestore';
 import {firestore} from '../common/admin';
 import {addSyncedAt} from '../common/documents';
+import {hashText} from '../common/hashText';
 import {generateBounceToken} from './bounceToken';
 import type {SendOutcome} from './sendOutcome';
 
@@ -26,13 +27,13 @@ interface BounceTarget {
   attempt?: {shareId: string; attemptNumber: number};
 }
 
-export interface BounceTokenDocument extends BounceTarget {
+interface BounceTokenDocument extends BounceTarget {
   /** True once a failure has been recorded for the message. */
   isReported: boolean;
   expiresAt: Timestamp;
 }
 
-export function getBounceTokenReference(token: string): DocumentReference {
+function getBounceTokenReference(token: string): DocumentReference {
   return firestore.collection('bounceTokens').doc(token);
 }
 
@@ -48,9 +49,23 @@ export function createBounceToken(writer: DocumentWriter, target: BounceTarget):
   return token;
 }
 
+/** Returns the message that `token` identifies, unless its failure is already recorded. */
+export async function findUnreportedBounceTarget(
+  transaction: Transaction,
+  token: string,
+): Promise<BounceTarget | null> {
+  const snapshot = await transaction.get(getBounceTokenReference(token));
+  const tokenDocument = snapshot.data() as BounceTokenDocument | undefined;
+  return tokenDocument && !tokenDocument.isReported ? tokenDocument : null;
+}
+
+export function markBounceReported(transaction: Transaction, token: string): void {
+  transaction.update(getBounceTokenReference(token), {isReported: true});
+}
+
 export function getEmailScoreReference(ownerId: string, address: string): DocumentReference {
   // An address can contain "/", which a document id cannot.
-  const addressHash = createHash('sha256').update(normalizeEmailAddress(address)).digest('hex');
+  const addressHash = hashText(normalizeEmailAddress(address));
   return firestore.collection('emailScores').doc(`${ownerId}_${addressHash}`);
 }
 

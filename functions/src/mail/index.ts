@@ -1,7 +1,15 @@
+export {findBounceToken} from './bounceToken';
 export {assertConfirmedSender} from './confirmedSender';
-export {createBounceToken, getEmailScoreReference, recordEmailScore} from './deliveryRecords';
+export {
+  createBounceToken,
+  findUnreportedBounceTarget,
+  getEmailScoreReference,
+  markBounceReported,
+  recordEmailScore,
+} from './deliveryRecords';
 export {escapeHtml} from './html';
 export {createMailer, type Mailer, type OutgoingMail, sendMail, SMTP_TIMEOUT_MS} from './mailer';
+export {type BounceReport, buildBounceRecipient, parseBounceReport} from './parseBounceReport';
 export {buildSellerMail} from './sellerMail';
 export type {SendOutcome} from './sendOutcome';
 export {MAIL_SECRETS} from './settings';

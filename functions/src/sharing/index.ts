@@ -1,1 +1,2 @@
-export {};
+export {sendShareEmail} from './sendShareEmail';
+export {smtpBounce} from './smtpBounce';
