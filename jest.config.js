@@ -7,23 +7,31 @@ const UNTRANSPILED_PACKAGES = [
   '@shopify/flash-list',
   '@notifee',
   '@dr.pogodin',
+  'vcard-creator',
 ].join('|');
 
-const nodeProject = {testEnvironment: 'node', modulePathIgnorePatterns: ['<rootDir>/.dev/']};
+const baseProject = {
+  transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES})/)`],
+  modulePathIgnorePatterns: ['<rootDir>/\\.dev/'],
+  setupFiles: ['<rootDir>/dev/jest/setUpEnvironment.js'],
+};
+
+const nodeProject = {...baseProject, testEnvironment: 'node'};
 
 const reactNativeProject = {
+  ...baseProject,
   preset: '@react-native/jest-preset',
-  modulePathIgnorePatterns: nodeProject.modulePathIgnorePatterns,
   resolver: 'react-native-reanimated/jest/resolver',
   transform: {...reactNativePreset.transform, '\\.mjs$': 'babel-jest'},
-  transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES})/)`],
   // The `node` condition selects the Firebase build that can reach the emulators from Jest.
   testEnvironmentOptions: {customExportConditions: ['node', 'require', 'react-native']},
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/dev/jest/setUpReactNative.js'],
 };
 
 module.exports = {
   testTimeout: 60_000,
+  // Emulator tests mostly wait, so no core is reserved for the main process.
+  maxWorkers: '100%',
   projects: [
     {
       ...nodeProject,
@@ -34,7 +42,10 @@ module.exports = {
     {
       ...reactNativeProject,
       displayName: 'component',
-      testMatch: ['<rootDir>/src/**/*.test.tsx', '<rootDir>/src/platform/native/**/*.test.ts'],
+      testMatch: [
+        '<rootDir>/{dev,src}/**/*.test.tsx',
+        '<rootDir>/src/platform/native/**/*.test.ts',
+      ],
     },
     {
       ...nodeProject,

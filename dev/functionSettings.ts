@@ -4,10 +4,11 @@ import {getFunctionUrl, getLoopbackUrl, LOOPBACK_HOST, PORTS} from './ports';
 export const FUNCTION_SETTINGS = {
   SMTP_HOST: LOOPBACK_HOST,
   SMTP_PORT: String(PORTS.smtp),
-  SMTP_USER: 'pitchfolio',
+  SMTP_USER: '',
   MAIL_FROM_ADDRESS: 'mail@pitchfolio.example',
   AI_BASE_URL: `${getLoopbackUrl(PORTS.ai)}/v1`,
   AI_MODEL: 'fake-model',
+  AI_TOKEN_LIMIT_PARAMETER: 'max_completion_tokens',
   SIGN_IN_PAGE_URL: getFunctionUrl('signInPage'),
 };
 

@@ -1,17 +1,21 @@
+import firebaseConfig from '../firebase.json';
+
+const {emulators} = firebaseConfig;
+
 export const LOOPBACK_HOST = '127.0.0.1';
 
 /** A `demo-` project id keeps the Firebase SDKs and CLI away from the hosted services. */
 export const EMULATOR_PROJECT_ID = 'demo-pitchfolio';
 
 export const PORTS = {
-  auth: 9099,
-  firestore: 8080,
-  firestoreWebSocket: 9150,
-  functions: 5001,
-  emulatorHub: 4400,
-  emulatorLogging: 4500,
-  eventarc: 9299,
-  tasks: 9499,
+  auth: emulators.auth.port,
+  firestore: emulators.firestore.port,
+  firestoreWebSocket: emulators.firestore.websocketPort,
+  functions: emulators.functions.port,
+  emulatorHub: emulators.hub.port,
+  emulatorLogging: emulators.logging.port,
+  eventarc: emulators.eventarc.port,
+  tasks: emulators.tasks.port,
   /** Answers the Firebase CLI's metadata and editor requests, so that they stay on loopback. */
   requestSink: 4600,
   smtp: 1025,

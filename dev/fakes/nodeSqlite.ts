@@ -11,7 +11,24 @@ function convertParameter(value: SqlValue): SqlValue | bigint {
   return typeof value === 'number' && Number.isSafeInteger(value) ? BigInt(value) : value;
 }
 
-/** Keeps its database files in `directory`. */
+function runStatement<Row>(
+  database: BetterSqlite.Database,
+  sql: string,
+  parameters: SqlValue[],
+): Row[] {
+  const statement = database.prepare(sql);
+  const values = parameters.map(convertParameter);
+  if (statement.reader) {
+    return Array.from(statement.all(...values) as Row[], row => ({...row}));
+  }
+  statement.run(...values);
+  return [];
+}
+
+/**
+ * Keeps its database files in `directory`. Rows and errors are copied, because under Jest the
+ * addon creates them in another realm, where `instanceof` and strict equality fail.
+ */
 export function createNodeSqliteAdapter(directory: string): SqliteAdapter {
   return {
     async openDatabase(fileName) {
@@ -21,15 +38,11 @@ export function createNodeSqliteAdapter(directory: string): SqliteAdapter {
       database.pragma('foreign_keys = OFF');
       return {
         async execute<Row>(sql: string, parameters: SqlValue[] = []): Promise<Row[]> {
-          const statement = database.prepare(sql);
-          const values = parameters.map(convertParameter);
-          if (statement.reader) {
-            // The addon's rows belong to the realm that loaded it first, which in Jest is another
-            // test file's.
-            return Array.from(statement.all(...values) as Row[], row => ({...row}));
+          try {
+            return runStatement<Row>(database, sql, parameters);
+          } catch (error) {
+            throw new Error((error as Error).message, {cause: error});
           }
-          statement.run(...values);
-          return [];
         },
         async close() {
           database.close();

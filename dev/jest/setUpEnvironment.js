@@ -1,0 +1,3 @@
+const {EMULATOR_CLIENT_ENVIRONMENT} = require('../emulatorEnvironment');
+
+Object.assign(process.env, EMULATOR_CLIENT_ENVIRONMENT);

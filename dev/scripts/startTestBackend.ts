@@ -1,0 +1,18 @@
+import {PORTS} from '../ports';
+import {EMULATOR_PORT_NAMES, startEmulators} from '../servers/emulators';
+import {startFakeAiServer} from '../servers/fakeAiServer';
+import {buildFunctions} from '../servers/functionsBuilder';
+import {startTestMailServer} from '../servers/testMailServer';
+import {assertEmulatorsInstalled, assertPortsFree} from './prerequisites';
+import type {AddServer} from './runScript';
+
+/** Starts empty emulators, the scriptable SMTP server and the fake AI server. */
+export async function startTestBackend(addServer: AddServer): Promise<void> {
+  assertEmulatorsInstalled();
+  await assertPortsFree([...EMULATOR_PORT_NAMES, 'smtp', 'mailControl', 'ai']);
+  console.log('Starting the emulators...');
+  buildFunctions();
+  addServer(await startTestMailServer({smtpPort: PORTS.smtp, controlPort: PORTS.mailControl}));
+  addServer(await startFakeAiServer(PORTS.ai));
+  addServer(await startEmulators());
+}
