@@ -32,7 +32,7 @@ function escapeValue(text: string): string {
     .replace(/\n/g, '\\n');
 }
 
-function formatPhoneValue({e164, extension, rawText}: ContactPhone): string {
+export function formatPhoneValue({e164, extension, rawText}: ContactPhone): string {
   return e164 && extension ? `${e164} ext. ${extension}` : (e164 ?? rawText);
 }
 

@@ -85,3 +85,11 @@ export const profileFormSchema = z.object({
 });
 
 export type ProfileFormValues = z.input<typeof profileFormSchema>;
+
+/** Returns only the edited fields, so that a save keeps what another phone changed meanwhile. */
+export function getProfileChanges(before: Profile, after: Profile): Partial<Profile> {
+  const changedEntries = Object.entries(after).filter(
+    ([field, value]) => JSON.stringify(value) !== JSON.stringify(before[field as keyof Profile]),
+  );
+  return Object.fromEntries(changedEntries);
+}

@@ -8,6 +8,6 @@ export type AccountRefusalReason =
   | 'tooManyGuesses'
   | 'accountNotFound'
   | 'recentSignInRequired'
-  | 'emailNotConfirmed'
+  | 'senderUnconfirmed'
   | 'profileIncomplete'
   | 'vcardRunTooSoon';

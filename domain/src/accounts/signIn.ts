@@ -31,30 +31,34 @@ export const accountEmailFormSchema = z.object({email: accountEmailSchema});
 
 export const newPasswordFormSchema = z.object({password: newPasswordSchema});
 
-export const signInFormSchema = accountEmailFormSchema.extend({
-  password: z.string().min(1, 'Enter your password.'),
-});
+export const signInFormSchema = accountEmailFormSchema
+  .extend({method: z.enum(['password', 'link']), password: z.string()})
+  .refine(({method, password}) => method === 'link' || password !== '', {
+    path: ['password'],
+    message: 'Enter your password.',
+  });
 
 export const signUpFormSchema = accountEmailFormSchema.extend(newPasswordFormSchema.shape);
 
 export const signInCodeSchema = accountEmailFormSchema.extend({code: codeSchema});
 
-const signInLinkSchema = accountEmailFormSchema.extend({token: z.string().regex(/^[\w-]{1,64}$/)});
+const signInTokenSchema = accountEmailFormSchema.extend({token: z.string().regex(/^[\w-]{1,64}$/)});
 
 /** Proof that the caller can read the mail sent to `email`. */
-export const emailCredentialSchema = z.union([signInLinkSchema, signInCodeSchema]);
+export const emailCredentialSchema = z.union([signInTokenSchema, signInCodeSchema]);
 
 export const signInLinkRequestSchema = accountEmailFormSchema.extend({
-  /** Selects the email's wording only. */
+  /** Selects the email's wording and the screen that its link opens. */
   purpose: z.enum(['signIn', 'confirmEmail', 'resetPassword']),
 });
+
+const signInLinkSchema = signInLinkRequestSchema.extend(signInTokenSchema.shape);
 
 export const resetPasswordRequestSchema = newPasswordFormSchema.extend({
   credential: emailCredentialSchema,
 });
 
-export type PasswordCredential = z.infer<typeof signInFormSchema>;
-export type SignInCode = z.infer<typeof signInCodeSchema>;
+export type PasswordCredential = z.infer<typeof signUpFormSchema>;
 export type SignInLink = z.infer<typeof signInLinkSchema>;
 export type EmailCredential = z.infer<typeof emailCredentialSchema>;
 export type SignInLinkRequest = z.infer<typeof signInLinkRequestSchema>;
@@ -72,6 +76,5 @@ export function parseSignInLink(url: string): SignInLink | null {
     return null;
   }
   const parameters = new URLSearchParams(url.slice(prefix.length));
-  const link = {email: parameters.get('email'), token: parameters.get('token')};
-  return signInLinkSchema.safeParse(link).data ?? null;
+  return signInLinkSchema.safeParse(Object.fromEntries(parameters)).data ?? null;
 }

@@ -7,7 +7,7 @@ const VCARD_RUN_INTERVAL_MS = 24 * 60 * 60 * 1000;
 const MAX_EXCLUDED_CONTACT_COUNT = 20_000;
 
 export const sendVcardsRequestSchema = z.object({
-  /** Repeating the id of the current run resumes that run. */
+  /** Makes the request safe to repeat after a lost response. */
   runId: idSchema,
   excludedContactIds: z
     .array(idSchema)
@@ -35,7 +35,7 @@ export function getNextVcardRunTime(
 export function buildVcardMessage(
   sender: Profile,
   recipientFirstName: string,
-): {subject: string; text: string} {
+): {subject: string; text: string; fileName: string} {
   return {
     subject: `Contact details for ${sender.name}`,
     text: [
@@ -43,5 +43,6 @@ export function buildVcardMessage(
       'My contact card is attached. Open it to save my details to your address book.',
       `Best regards,\n${getProfileCard(sender).firstName}`,
     ].join('\n\n'),
+    fileName: `${sender.name.replace(/[^\p{L}\p{M}\p{N}]+/gu, ' ').trim() || 'Contact'}.vcf`,
   };
 }

@@ -1,1 +1,3 @@
-export {};
+export {processVcardTask} from './processVcardTask';
+export {resumeVcards} from './resumeVcards';
+export {sendVcards} from './sendVcards';

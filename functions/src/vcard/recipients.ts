@@ -1,0 +1,87 @@
+import {type Contact, type EmailScoresByAddress, rankEmails} from '@pitchfolio/domain';
+import {FieldPath, type Query, type QueryDocumentSnapshot} from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
+import {ZodError} from 'zod';
+import {firestore} from '../common/admin';
+import {parseDocument} from '../common/documents';
+import {getEmailScoreReference} from '../mail';
+
+const PAGE_SIZE = 20;
+
+export interface Recipient {
+  contact: Contact;
+  address: string;
+}
+
+export interface RecipientFilter {
+  ownerId: string;
+  excludedIds: Set<string>;
+  /** Contacts that reached the server later were not in the confirmation, and are ignored. */
+  startedAt: number;
+}
+
+export interface RecipientPage {
+  recipients: Recipient[];
+  skippedCount: number;
+  /** Null when no contact remains. */
+  lastContactId: string | null;
+}
+
+/** Selects the user's own contacts, without tombstones and absorbed contacts. */
+export function buildContactsQuery(ownerId: string): Query {
+  return firestore
+    .collection('contacts')
+    .where('ownerId', '==', ownerId)
+    .where('mergedIntoId', '==', null);
+}
+
+// Rules cannot check the elements of a list, and one malformed contact must not stop the run.
+function parseContact(snapshot: QueryDocumentSnapshot): Contact | null {
+  try {
+    return parseDocument('contacts', snapshot);
+  } catch (error) {
+    if (!(error instanceof ZodError)) {
+      throw error;
+    }
+    logger.info('Skipped a malformed contact', {contactId: snapshot.id});
+    return null;
+  }
+}
+
+async function readEmailScores(
+  ownerId: string,
+  contacts: Contact[],
+): Promise<EmailScoresByAddress> {
+  const references = contacts
+    .flatMap(contact => contact.emails)
+    .map(email => getEmailScoreReference(ownerId, email.address));
+  const snapshots = references.length > 0 ? await firestore.getAll(...references) : [];
+  const scores = snapshots.flatMap(snapshot => parseDocument('emailScores', snapshot) ?? []);
+  return new Map(scores.map(score => [score.address, score]));
+}
+
+/** Reads the contacts that follow `afterContactId` in id order, and picks their best addresses. */
+export async function readRecipientPage(
+  {ownerId, excludedIds, startedAt}: RecipientFilter,
+  afterContactId: string | null,
+): Promise<RecipientPage> {
+  const query = buildContactsQuery(ownerId).orderBy(FieldPath.documentId()).limit(PAGE_SIZE);
+  const {docs} = await (afterContactId ? query.startAfter(afterContactId) : query).get();
+  const snapshots = docs.filter(snapshot => snapshot.createTime.toMillis() <= startedAt);
+
+  const contacts = snapshots
+    .flatMap(snapshot => parseContact(snapshot) ?? [])
+    .filter(contact => !contact.isOptedOut)
+    .filter(contact => ![contact.id, ...contact.mergedFrom].some(id => excludedIds.has(id)));
+  const scores = await readEmailScores(ownerId, contacts);
+  const recipients = contacts.flatMap(contact => {
+    const bestEmail = rankEmails(contact, scores).find(email => email.isBest);
+    return bestEmail ? [{contact, address: bestEmail.address.trim()}] : [];
+  });
+
+  return {
+    recipients,
+    skippedCount: snapshots.length - recipients.length,
+    lastContactId: docs.at(-1)?.id ?? null,
+  };
+}

@@ -1,0 +1,40 @@
+import type {SignInLinkRequest} from '@pitchfolio/domain';
+import type {ReactElement} from 'react';
+import type {StyleProp, ViewStyle} from 'react-native';
+import {authStrings} from '../constants/strings/auth';
+import {useSignInLinkRequest} from '../hooks/auth/signInRequests';
+import {showToast} from '../store/toasts';
+import {Button} from './Button';
+import {RequestError} from './RequestError';
+
+interface ResendCodeButtonProps extends SignInLinkRequest {
+  style?: StyleProp<ViewStyle>;
+  onSent(): void;
+}
+
+export function ResendCodeButton({
+  email,
+  purpose,
+  style,
+  onSent,
+}: ResendCodeButtonProps): ReactElement {
+  const request = useSignInLinkRequest();
+
+  function handleSent(): void {
+    showToast({tone: 'success', message: authStrings.codeResent});
+    onSent();
+  }
+
+  return (
+    <>
+      <Button
+        variant="text"
+        label={authStrings.resendCode}
+        isBusy={request.isPending}
+        onPress={() => request.submit({email, purpose}, handleSent)}
+        style={style}
+      />
+      <RequestError message={request.errorMessage} />
+    </>
+  );
+}
