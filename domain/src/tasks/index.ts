@@ -1,4 +1,4 @@
-export * from './dueLabels';
 export * from './duePresets';
 export * from './reminderPlan';
+export * from './task';
 export * from './taskForms';
