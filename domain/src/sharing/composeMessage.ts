@@ -1,7 +1,7 @@
 import type {PlaybookItem} from '../model';
 import {findLinkKeys} from './links';
 import type {MergeValues} from './mergeFields';
-import {type RenderedTemplate, renderTemplate} from './renderTemplate';
+import {listBlankFields, type RenderedTemplate, renderTemplate} from './renderTemplate';
 
 type MessageTemplate = Pick<PlaybookItem, 'title' | 'subject' | 'body' | 'mediaUrl'>;
 
@@ -23,20 +23,19 @@ export function appendMediaLink(text: string, mediaUrl: string | null): string {
   return findLinkKeys(text).includes(mediaLinkKey) ? text : `${text.trimEnd()}\n${mediaUrl}`.trim();
 }
 
-/** Fills the item's subject, which defaults to its title, and its body. Appends no link. */
-export function renderItem(item: MessageTemplate, values: MergeValues): ComposedMessage {
+/** Fills the item's subject, which defaults to its title. */
+export function renderSubject(item: MessageTemplate, values: MergeValues): RenderedTemplate {
   const subject = renderTemplate(item.subject?.trim() || item.title, values);
-  const body = renderTemplate(item.body, values);
-  return {
-    subject: collapseToSingleLine(subject.text),
-    text: body.text.trim(),
-    unknownFields: [...new Set([...subject.unknownFields, ...body.unknownFields])],
-    emptyFields: [...new Set([...subject.emptyFields, ...body.emptyFields])],
-  };
+  return {...subject, text: collapseToSingleLine(subject.text)};
 }
 
 /** Returns the item's message as its recipient reads it, with the media link included once. */
 export function composeMessage(item: MessageTemplate, values: MergeValues): ComposedMessage {
-  const message = renderItem(item, values);
-  return {...message, text: appendMediaLink(message.text, item.mediaUrl)};
+  const subject = renderSubject(item, values);
+  const body = renderTemplate(item.body, values);
+  return {
+    subject: subject.text,
+    text: appendMediaLink(body.text.trim(), item.mediaUrl),
+    ...listBlankFields([subject, body]),
+  };
 }

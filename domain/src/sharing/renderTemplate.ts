@@ -33,6 +33,14 @@ export function renderTemplate(template: string, values: MergeValues): RenderedT
   return {text, unknownFields: [...unknownFields], emptyFields: [...emptyFields]};
 }
 
+/** Combines the unknown and empty fields of `templates`, without repeats. */
+export function listBlankFields(templates: RenderedTemplate[]): Omit<RenderedTemplate, 'text'> {
+  return {
+    unknownFields: [...new Set(templates.flatMap(template => template.unknownFields))],
+    emptyFields: [...new Set(templates.flatMap(template => template.emptyFields))],
+  };
+}
+
 /** Returns each distinct `{{placeholder}}` in `text`, with its braces. */
 export function findPlaceholders(text: string): string[] {
   return [...new Set(text.match(PLACEHOLDER_PATTERN))];

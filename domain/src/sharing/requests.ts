@@ -17,12 +17,12 @@ export const sendShareEmailResponseSchema = z.object({
 export const MAX_AI_NOTE_COUNT = 3;
 export const MAX_AI_NOTE_LENGTH = 1_000;
 
-export const toneSchema = z.enum(['warmer', 'shorter', 'formal']);
+export const rewriteToneSchema = z.enum(['warmer', 'shorter', 'formal']);
 
 export const personaliseRequestSchema = z.object({
   text: buildTextSchema(MAX_MESSAGE_LENGTH).regex(/\S/, 'Write a message first.'),
   channel: channelSchema,
-  tone: toneSchema,
+  tone: rewriteToneSchema,
   recipient: z.object({
     firstName: nameSchema,
     lastName: nameSchema,
@@ -50,7 +50,7 @@ export const personaliseErrorDetailsSchema = z.object({
 
 export type SendShareEmailRequest = z.infer<typeof sendShareEmailRequestSchema>;
 export type SendShareEmailResponse = z.infer<typeof sendShareEmailResponseSchema>;
-export type Tone = z.infer<typeof toneSchema>;
+export type RewriteTone = z.infer<typeof rewriteToneSchema>;
 export type PersonaliseRequest = z.infer<typeof personaliseRequestSchema>;
 export type PersonaliseResponse = z.infer<typeof personaliseResponseSchema>;
 export type PersonaliseFailureReason = z.infer<typeof personaliseErrorDetailsSchema>['reason'];

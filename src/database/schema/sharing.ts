@@ -10,6 +10,10 @@ export const SHARING_SCHEMA: string[] = [
   )`,
   'CREATE INDEX sharesByContact ON shares (contactId)',
   'CREATE INDEX sharesByStatus ON shares (status, createdAt)',
+  'CREATE INDEX sharesByPlaybook ON shares (playbookId, status)',
+  'CREATE INDEX sharesByItem ON shares (itemId, status)',
+  // The attempts that this phone has asked the server for. Their responses can be lost.
+  'CREATE TABLE requestedAttempts (shareId TEXT PRIMARY KEY, attemptNumber INTEGER NOT NULL)',
   `CREATE TABLE emailScores (
     id TEXT PRIMARY KEY,
     address TEXT AS (document ->> 'address') STORED,

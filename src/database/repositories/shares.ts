@@ -1,0 +1,60 @@
+import type {PastShare, Share} from '@pitchfolio/domain';
+import type {Queryable} from '../database';
+import {IN_LIST, selectCount, selectDocuments} from '../documents';
+
+// A failed share reached nobody, so it is left out of every count.
+const IS_COUNTED = "status IN ('queued', 'sending', 'sent', 'handedOff')";
+
+type CountRow = {id: string; shareCount: number};
+
+function buildCountMap(rows: CountRow[]): Map<string, number> {
+  return new Map(rows.map(row => [row.id, row.shareCount]));
+}
+
+export async function countSharesByPlaybook(source: Queryable): Promise<Map<string, number>> {
+  return buildCountMap(
+    await source.query<CountRow>(
+      `SELECT playbookId AS id, count(*) AS shareCount FROM shares INDEXED BY sharesByPlaybook
+       WHERE ${IS_COUNTED} GROUP BY playbookId`,
+    ),
+  );
+}
+
+export async function countSharesByItem(
+  source: Queryable,
+  itemIds: string[],
+): Promise<Map<string, number>> {
+  return buildCountMap(
+    await source.query<CountRow>(
+      `SELECT itemId AS id, count(*) AS shareCount FROM shares INDEXED BY sharesByItem
+       WHERE itemId ${IN_LIST} AND ${IS_COUNTED} GROUP BY itemId`,
+      [JSON.stringify(itemIds)],
+    ),
+  );
+}
+
+export function countSharesSince(source: Queryable, startTime: number): Promise<number> {
+  return selectCount(source, `SELECT count(*) FROM shares WHERE ${IS_COUNTED} AND createdAt >= ?`, [
+    startTime,
+  ]);
+}
+
+/** Returns the contact's shares, newest first. History follows merges, so they are found by it. */
+export function listPastShares(source: Queryable, contactId: string): Promise<PastShare[]> {
+  return source.query(
+    `SELECT playbookId, itemId, status, createdAt, shares.document ->> 'channel' AS channel
+     FROM history CROSS JOIN shares ON shares.id = history.refId
+     WHERE history.contactId = ? AND +history.type = 'share' AND ${IS_COUNTED}
+     ORDER BY history.at DESC, shares.rowid DESC`,
+    [contactId],
+  );
+}
+
+/** Returns the send queue, oldest first. */
+export function listPendingShares(source: Queryable): Promise<Share[]> {
+  return selectDocuments(
+    source,
+    'shares',
+    "WHERE status IN ('queued', 'sending') ORDER BY createdAt, rowid",
+  );
+}
