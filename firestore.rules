@@ -181,7 +181,8 @@ service cloud.firestore {
         return changesOnly([
             'firstName', 'lastName', 'org', 'title', 'industry', 'phones', 'phonesOrder', 'emails',
             'emailsOrder', 'isOptedOut', 'isDirectlyAssigned', 'sharedWithCompany', 'companyId',
-            'mergedFrom', 'mergedIntoId', 'distinctFromIds', 'createdAt', 'updatedAt'
+            'mergedFrom', 'mergedIntoId', 'mergedDetails', 'distinctFromIds', 'createdAt',
+            'updatedAt'
           ])
           && isText(data.firstName, 200)
           && isText(data.lastName, 200)
@@ -196,6 +197,7 @@ service cloud.firestore {
           && data.isDirectlyAssigned is bool
           && isList(data.mergedFrom, 20000)
           && isIdOrNull(data.mergedIntoId)
+          && (data.get('mergedDetails', null) == null || data.mergedDetails is map)
           && isList(data.distinctFromIds, 20000)
           && data.createdAt is int
           && data.updatedAt is int
@@ -378,7 +380,8 @@ service cloud.firestore {
       function isValidMerge(data) {
         return changesOnly([
             'survivorId', 'absorbedId', 'reason', 'isAutomatic', 'survivorBefore', 'absorbedBefore',
-            'survivorAfter', 'survivorListIds', 'absorbedListIds', 'resetFollowUpIds', 'mergedAt'
+            'survivorAfter', 'survivorListIds', 'absorbedListIds', 'resetFollowUpIds',
+            'assignedContactIds', 'mergedAt'
           ])
           && isId(data.survivorId)
           && isId(data.absorbedId)
@@ -390,6 +393,7 @@ service cloud.firestore {
           && isList(data.survivorListIds, 20000)
           && isList(data.absorbedListIds, 20000)
           && isList(data.resetFollowUpIds, 20000)
+          && isList(data.assignedContactIds, 2)
           && data.mergedAt is int;
       }
 

@@ -1,5 +1,13 @@
 import {z} from 'zod';
-import {type Audience, idSchema, type Role, roleSchema, timeSchema} from '../model';
+import {splitFullName} from '../files/fullName';
+import {
+  type Audience,
+  type ContactDraft,
+  idSchema,
+  type Role,
+  roleSchema,
+  timeSchema,
+} from '../model';
 
 /** The roles that have an invite code. Only another admin can make an admin. */
 export const inviteRoleSchema = roleSchema.exclude(['admin']);
@@ -28,6 +36,9 @@ export type InviteRole = z.infer<typeof inviteRoleSchema>;
 export type Company = z.infer<typeof companySchema>;
 export type CompanyMember = z.infer<typeof companyMemberSchema>;
 
+/** The synced collections in which a member can read other members' documents. */
+export type CompanyCollection = 'contacts' | 'lists' | 'playbooks' | 'playbookItems';
+
 /** The audiences of the company playbooks that each role can read. */
 export const AUDIENCES_BY_ROLE: Record<Role, Audience[]> = {
   admin: ['employees', 'partners', 'all'],
@@ -38,4 +49,15 @@ export const AUDIENCES_BY_ROLE: Record<Role, Audience[]> = {
 /** Returns the email address of a member whose profile has no name. */
 export function getMemberName(member: CompanyMember): string {
   return member.name.trim() || member.email;
+}
+
+export function buildMemberContactDraft(member: CompanyMember): ContactDraft {
+  return {
+    ...splitFullName(member.name),
+    // A partner works for another business.
+    org: member.role === 'partner' ? null : member.companyName,
+    title: null,
+    phones: [],
+    emails: [{label: 'work', address: member.email}],
+  };
 }

@@ -2,7 +2,7 @@ import type {QueryDocumentSnapshot, Transaction} from 'firebase-admin/firestore'
 import {firestore} from '../common/admin';
 import {addSyncedAt} from '../common/documents';
 import {buildCompanyRefusal} from './buildCompanyRefusal';
-import {getCompanyReference} from './references';
+import {getMembersReference} from './references';
 
 // Both exported functions write, so they must follow every other read of their transaction.
 
@@ -28,7 +28,7 @@ export async function transferCompanyPlaybooks(
   adminId: string,
 ): Promise<void> {
   const admins = await transaction.get(
-    getCompanyReference(companyId).collection('members').where('role', '==', 'admin').limit(2),
+    getMembersReference(companyId).where('role', '==', 'admin').limit(2),
   );
   const successor = admins.docs.find(admin => admin.id !== adminId);
   if (!successor) {
