@@ -5,6 +5,7 @@ export * from './contacts';
 export * from './duplicates';
 export * from './files';
 export * from './limits';
+export * from './lists';
 export * from './model';
 export * from './playbooks';
 export * from './sharing';

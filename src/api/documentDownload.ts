@@ -18,6 +18,7 @@ import {
   where,
 } from 'firebase/firestore';
 import type {Unsubscribe} from '../utils/emitter';
+import {fetchIsSessionValid, isAccessError} from './connection';
 import type {FirebaseClient} from './firebaseClient';
 
 interface Account {
@@ -119,8 +120,19 @@ export async function fetchDocument<Name extends CollectionName>(
   collection: Name,
   id: string,
 ): Promise<RemoteDocument<Name>> {
-  const snapshot = await getDocFromServer(doc(account.firebase.firestore, collection, id));
-  return parseSnapshot(collection, snapshot);
+  const {firebase, userId} = account;
+  try {
+    return parseSnapshot(
+      collection,
+      await getDocFromServer(doc(firebase.firestore, collection, id)),
+    );
+  } catch (error) {
+    // A company playbook that has passed to another admin is no longer the user's to read.
+    if (isAccessError(error) && (await fetchIsSessionValid(firebase, userId))) {
+      return {id, state: 'missing'};
+    }
+    throw error;
+  }
 }
 
 export interface LatestChangeObserver {

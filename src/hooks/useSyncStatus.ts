@@ -8,3 +8,8 @@ export function useSyncStatus(): SyncStatus {
   const {sync} = useServiceContext();
   return useSyncExternalStore(sync.subscribeToStatus, sync.getStatus);
 }
+
+export function useIsRestored(): boolean {
+  const {sync} = useServiceContext();
+  return useSyncExternalStore(sync.subscribeToStatus, () => sync.getStatus().isRestored);
+}

@@ -5,7 +5,7 @@ import {
   fetchChanges,
   fetchDocument,
 } from '../api/documentDownload';
-import {SYNC_STRINGS} from '../constants/strings/sync';
+import {syncStrings} from '../constants/strings/sync';
 import {findDeviceState, storeDeviceState} from '../database/repositories/deviceState';
 import type {DocumentAddress} from '../database/repositories/staleDocuments';
 import {yieldToEventLoop} from '../utils/chunks';
@@ -45,7 +45,7 @@ export async function downloadCollection(
       return applyRemoteDocuments(transaction, collection, page.documents);
     });
     if (hasDroppedEdit) {
-      context.reportDroppedEdit(SYNC_STRINGS.editOfDeletedItem);
+      context.reportDroppedEdit(syncStrings.editOfDeletedItem);
     }
     onPageStored(documentCount);
     await yieldToEventLoop();
@@ -67,7 +67,7 @@ export async function refetchDocuments(
       applyRemoteDocuments(transaction, collection, remoteDocuments),
     );
     if (hasDroppedEdit) {
-      context.reportDroppedEdit(SYNC_STRINGS.editOfDeletedItem);
+      context.reportDroppedEdit(syncStrings.editOfDeletedItem);
     }
   }
 }

@@ -43,6 +43,8 @@ export const contactSchema = ownedDocumentSchema.extend({
   mergedFrom: z.array(idSchema),
   /** Set on an absorbed contact, which is hidden. */
   mergedIntoId: idSchema.nullable(),
+  /** On an absorbed contact: its details as last copied to the survivor. */
+  mergedDetails: contactDetailsSchema.nullish(),
   /** The contacts that the user keeps separate from this one. */
   distinctFromIds: z.array(idSchema),
   createdAt: timeSchema,

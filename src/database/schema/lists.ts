@@ -9,6 +9,7 @@ export const LISTS_SCHEMA: string[] = [
     id TEXT PRIMARY KEY,
     ownerId TEXT AS (document ->> 'ownerId') STORED,
     companyId TEXT AS (document ->> 'companyId') STORED,
+    name TEXT AS (document ->> 'name') STORED,
     document TEXT NOT NULL
   )`,
   // `memberIds` as rows. `sortKey` is null while the member has no row in `contactIndex`.

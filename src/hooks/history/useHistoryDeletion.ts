@@ -1,0 +1,28 @@
+import {commonStrings} from '../../constants/strings/common';
+import {historyStrings} from '../../constants/strings/history';
+import {deleteHistoryItems} from '../../services/history/deleteHistoryItems';
+import {requestConfirmation} from '../../store/confirmations';
+import {showToast} from '../../store/toasts';
+import {useServiceMutation} from '../useServiceMutation';
+
+/** Returns a function that asks for confirmation, deletes the items and then calls `onDeleted`. */
+export function useHistoryDeletion(onDeleted: () => void): (itemIds: string[]) => Promise<void> {
+  const deletion = useServiceMutation(deleteHistoryItems);
+
+  return async itemIds => {
+    const isConfirmed = await requestConfirmation({
+      title: historyStrings.formatDeleteTitle(itemIds.length),
+      message: historyStrings.deleteMessage,
+      confirmLabel: commonStrings.delete,
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      deletion.mutate(itemIds, {
+        onSuccess() {
+          showToast({tone: 'success', message: historyStrings.formatDeleted(itemIds.length)});
+          onDeleted();
+        },
+      });
+    }
+  };
+}
