@@ -6,6 +6,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import {opacities} from '../constants/theme';
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
@@ -25,6 +26,6 @@ export function Touchable({style, onPress, ...props}: TouchableProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  pressed: {opacity: 0.65},
-  disabled: {opacity: 0.45},
+  pressed: {opacity: opacities.pressed},
+  disabled: {opacity: opacities.disabled},
 });

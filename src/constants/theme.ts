@@ -71,6 +71,8 @@ export const spacing = {xs: 4, sm: 8, md: 12, lg: 16, xl: 24} as const;
 export const radius = {input: 4, card: 8, sheet: 16, pill: 999} as const;
 export const sizes = {touchTarget: 44, input: 48, button: 50, topBar: 52} as const;
 
+export const opacities = {pressed: 0.65, disabled: 0.45} as const;
+
 export const shadows = {
   low: '0 1px 2px rgba(16, 24, 40, 0.16)',
   high: '0 4px 10px rgba(16, 24, 40, 0.28)',

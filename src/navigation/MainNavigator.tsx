@@ -1,5 +1,12 @@
+import {
+  createDrawerNavigator,
+  type DrawerContentComponentProps,
+  type DrawerNavigationOptions,
+} from '@react-navigation/drawer';
 import type {ReactElement} from 'react';
 import {OverlayHost} from '../components/OverlayHost';
+import {navigationStrings} from '../constants/strings/navigation';
+import {SignInLinkPrompt} from '../screens/auth/SignInLinkPrompt';
 import {accountScreens} from './routes/account';
 import {companyScreens} from './routes/company';
 import {contactScreens} from './routes/contact';
@@ -10,8 +17,24 @@ import {listScreens} from './routes/list';
 import {playbookScreens} from './routes/playbook';
 import {sharingScreens} from './routes/sharing';
 import {taskScreens} from './routes/task';
+import {SideMenu} from './SideMenu';
 import {Stack} from './stack';
 import {TabNavigator} from './TabNavigator';
+
+const Drawer = createDrawerNavigator();
+
+const DRAWER_OPTIONS: DrawerNavigationOptions = {
+  headerShown: false,
+  drawerType: 'front',
+  drawerStyle: {borderTopRightRadius: 0, borderBottomRightRadius: 0},
+  overlayAccessibilityLabel: navigationStrings.closeMenu,
+  // The edge swipe belongs to the stack's back gesture.
+  swipeEnabled: false,
+};
+
+function renderSideMenu(props: DrawerContentComponentProps): ReactElement {
+  return <SideMenu {...props} />;
+}
 
 function StackNavigator(): ReactElement {
   return (
@@ -35,7 +58,10 @@ function StackNavigator(): ReactElement {
 export function MainNavigator(): ReactElement {
   return (
     <OverlayHost>
-      <StackNavigator />
+      <Drawer.Navigator drawerContent={renderSideMenu} screenOptions={DRAWER_OPTIONS}>
+        <Drawer.Screen name="Main" component={StackNavigator} />
+      </Drawer.Navigator>
+      <SignInLinkPrompt />
     </OverlayHost>
   );
 }

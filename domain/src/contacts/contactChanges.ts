@@ -96,7 +96,7 @@ export function describeContactChanges(
 ): {summary: string; detail: string} | null {
   const changes = [
     ...TEXT_FIELD_NAMES.map(([field, name]) =>
-      describeValues(name, [before[field]], [after[field]]),
+      describeValues(name, [before[field] ?? null], [after[field] ?? null]),
     ),
     describeValues('Phone', listPhones(before, regionCode), listPhones(after, regionCode)),
     describeValues('Email', listEmails(before), listEmails(after)),

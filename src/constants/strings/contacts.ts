@@ -3,7 +3,6 @@ import {formatNumber} from '../../utils/formatText';
 export const contactStrings = {
   title: 'Contacts',
   searchPlaceholder: 'Search name, company or number',
-  allContacts: 'All contacts',
   add: 'Add',
   addContact: 'Add a contact',
   importFromDevice: 'Import from device',
@@ -11,7 +10,6 @@ export const contactStrings = {
   importFromFile: 'Import from a file',
   importFromFileDescription: 'A CSV or vCard from another CRM or a spreadsheet',
   exportContacts: 'Export contacts',
-  exportContactsDescription: 'Save them as a CSV or vCard file',
   emptyTitle: 'No contacts yet',
   emptyMessage: 'Bring in the people you sell to, and each one gets a business card here.',
   emptyListTitle: 'Nobody in this list',
@@ -22,6 +20,13 @@ export const contactStrings = {
   notOwnerError: 'Only the colleague who owns this contact can change it.',
   formatDeviceUpdate: (summary: string): string => `${summary} on your phone`,
   formatFilterLabel: (label: string): string => `Filter by list: ${label}`,
+};
+
+export const pickerStrings = {
+  recentSection: 'Recent',
+  otherSection: 'Everyone else',
+  emptyMessage: 'Add or import contacts on the Contacts tab, then choose them here.',
+  formatIndustrySection: (industry: string): string => `In ${industry}`,
   formatSelectedCount: (count: number): string => `${formatNumber(count)} selected`,
 };
 
@@ -31,7 +36,6 @@ export const cardStrings = {
   share: 'Share',
   details: 'Details',
   openDetails: 'Contact details',
-  openDetailsDescription: 'Details, history, notes, actions and follow-ups',
   fullHistory: 'Full history',
   flipHint: 'Shows recent history',
   flipBackHint: 'Shows the business card',
@@ -88,7 +92,8 @@ export const contactFormStrings = {
   org: 'Company',
   industry: 'Industry',
   doNotContactDescription: 'Blocks shares and your vCard, including emails already queued.',
-  saveContact: 'Save contact',
+  name: 'Name',
+  reachContact: 'Call, text or email',
   saved: 'Contact saved',
   deleteContact: 'Delete contact',
   deleteMessage:

@@ -1,5 +1,5 @@
 import {
-  type ContactEmail,
+  type RankedEmail,
   type ContactPhone,
   formatPhoneNumber,
   InputError,
@@ -11,7 +11,7 @@ import {getRegionCode} from '../getRegionCode';
 import {logInteraction} from '../history/logInteraction';
 
 export type Interaction =
-  {type: 'call' | 'sms'; phone: ContactPhone} | {type: 'email'; email: ContactEmail};
+  {type: 'call' | 'sms'; phone: ContactPhone} | {type: 'email'; email: RankedEmail};
 
 function validateInteraction(interaction: Interaction): void {
   if (interaction.type === 'sms' && !interaction.phone.e164) {

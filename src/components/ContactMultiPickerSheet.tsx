@@ -1,0 +1,84 @@
+import {useMemo, useState, type ReactElement} from 'react';
+import {contactStrings, pickerStrings} from '../constants/strings/contacts';
+import {useContactSearch} from '../hooks/contacts/useContactCards';
+import {Button} from './Button';
+import {CheckMark} from './Checkbox';
+import {ContactRow} from './ContactRow';
+import {NoContactsState} from './NoContactsState';
+import {PagedList} from './PagedList';
+import {SearchStrip} from './SearchStrip';
+import {Sheet} from './Sheet';
+
+interface ContactMultiPickerSheetProps {
+  isVisible: boolean;
+  title: string;
+  confirmLabel: string;
+  /** Shown as already added, and not selectable. */
+  excludedIds?: string[];
+  /** The parent closes the sheet, so that a failed or cancelled request keeps the selection. */
+  onConfirm(contactIds: string[]): unknown;
+  onClose(): void;
+}
+
+export function ContactMultiPickerSheet(props: ContactMultiPickerSheetProps): ReactElement | null {
+  return props.isVisible ? <ContactSelectionSheet {...props} /> : null;
+}
+
+function ContactSelectionSheet({
+  confirmLabel,
+  excludedIds,
+  onConfirm,
+  ...sheetProps
+}: ContactMultiPickerSheetProps): ReactElement {
+  const [searchQuery, setSearchQuery] = useState('');
+  const [selectedIds, setSelectedIds] = useState<string[]>([]);
+  const excludedIdSet = useMemo(() => new Set(excludedIds), [excludedIds]);
+  const contacts = useContactSearch(searchQuery);
+
+  function toggleContact(contactId: string): void {
+    setSelectedIds(ids =>
+      ids.includes(contactId) ? ids.filter(id => id !== contactId) : [...ids, contactId],
+    );
+  }
+
+  return (
+    <Sheet
+      {...sheetProps}
+      isScrollable={false}
+      isDirty={selectedIds.length > 0}
+      subtitle={pickerStrings.formatSelectedCount(selectedIds.length)}
+      footer={
+        <Button
+          label={confirmLabel}
+          isDisabled={selectedIds.length === 0}
+          onPress={() => onConfirm(selectedIds)}
+        />
+      }>
+      <SearchStrip
+        value={searchQuery}
+        placeholder={contactStrings.searchPlaceholder}
+        onChangeText={setSearchQuery}
+      />
+      <PagedList
+        query={contacts}
+        scrollResetKey={searchQuery}
+        empty={<NoContactsState searchQuery={searchQuery} />}
+        getKey={contact => contact.id}
+        renderItem={contact => {
+          const isExcluded = excludedIdSet.has(contact.id);
+          const isChecked = isExcluded || selectedIds.includes(contact.id);
+          return (
+            <ContactRow
+              contact={contact}
+              role="checkbox"
+              isChecked={isChecked}
+              isDisabled={isExcluded}
+              trailing={<CheckMark isChecked={isChecked} />}
+              onPress={() => toggleContact(contact.id)}
+            />
+          );
+        }}
+      />
+    </Sheet>
+  );
+}
