@@ -1,1 +1,20 @@
-export {};
+export * from './contactFile';
+export {
+  COLUMN_MEANINGS,
+  type ColumnMeaning,
+  type ContactColumn,
+  setColumnMeaning,
+} from './csv/contactColumns';
+export {parseContactsCsv} from './csv/contactsCsv';
+export * from './csv/contactsCsvExport';
+export * from './csv/playbookCsv';
+export {isScientificNotation, type ParsedContacts} from './fileContact';
+export {UNDECODABLE_FILE_MESSAGE} from './fileText';
+export {
+  type ParsedFile,
+  type ParsedRow,
+  partitionRows,
+  type SkippedRow,
+  takeRows,
+} from './parsedRows';
+export {parseVcards} from './vcard/vcards';

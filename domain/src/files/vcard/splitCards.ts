@@ -1,0 +1,17 @@
+// Files joined end to end can lack the line break between two cards.
+const JOINED_CARDS_PATTERN = /^END:VCARD(?=BEGIN:VCARD)/gim;
+
+// Version 2.1 embeds an assistant's whole card as the value of AGENT.
+const AGENT_CARD_PATTERN = /^AGENT:\n?BEGIN:VCARD\n(?:(?!BEGIN:VCARD).*\n)*?END:VCARD\n/gim;
+
+const CARD_START_PATTERN = /^BEGIN:VCARD[ \t]*$/im;
+
+/** Returns the text that follows each BEGIN:VCARD line. `text` must have LF line ends. */
+export function splitCards(text: string): string[] {
+  return text
+    .trimStart()
+    .replace(JOINED_CARDS_PATTERN, '$&\n')
+    .replace(AGENT_CARD_PATTERN, '')
+    .split(CARD_START_PATTERN)
+    .slice(1);
+}
