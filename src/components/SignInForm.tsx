@@ -34,7 +34,7 @@ export function SignInForm({
   const linkRequest = useSignInLinkRequest();
   const form = useForm({
     resolver: zodResolver(signInFormSchema),
-    defaultValues: {method: 'password', email: fixedEmail ?? '', password: ''},
+    defaultValues: {method: 'password' as const, email: fixedEmail ?? '', password: ''},
   });
   const [method, typedEmail] = form.watch(['method', 'email']);
   const isPasswordMethod = method === 'password';

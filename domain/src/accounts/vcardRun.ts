@@ -1,5 +1,6 @@
 import {z} from 'zod';
-import {idSchema, type User} from '../model';
+import {type Contact, idSchema, type User} from '../model';
+import {type EmailScoresByAddress, rankEmails} from '../sharing';
 import {getProfileCard, type Profile} from './profile';
 
 const VCARD_RUN_INTERVAL_MS = 24 * 60 * 60 * 1000;
@@ -18,6 +19,22 @@ export const sendVcardsRequestSchema = z.object({
 });
 
 export type SendVcardsRequest = z.infer<typeof sendVcardsRequestSchema>;
+
+export interface VcardRecipient {
+  contact: Contact;
+  address: string;
+}
+
+/** Pairs each contact with its best address, omitting opted-out ones and those without one. */
+export function selectVcardRecipients(
+  contacts: Contact[],
+  scores: EmailScoresByAddress,
+): VcardRecipient[] {
+  return contacts.flatMap(contact => {
+    const bestEmail = rankEmails(contact, scores).find(email => email.isBest);
+    return bestEmail && !contact.isOptedOut ? [{contact, address: bestEmail.address.trim()}] : [];
+  });
+}
 
 /** Returns when `user` may start another vCard run, or null when one is allowed at `now`. */
 export function getNextVcardRunTime(

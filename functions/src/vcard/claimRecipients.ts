@@ -1,9 +1,10 @@
+import type {VcardRecipient} from '@pitchfolio/domain';
 import {firestore} from '../common/admin';
 import {createBounceToken} from '../mail';
-import {readRecipientPage, type Recipient, type RecipientFilter} from './recipients';
+import {readRecipientPage, type RecipientFilter} from './recipients';
 import {findRun, getRunInputReference, storeRun, type VcardTask} from './runDocuments';
 
-export interface ClaimedRecipient extends Recipient {
+export interface ClaimedRecipient extends VcardRecipient {
   bounceToken: string;
 }
 

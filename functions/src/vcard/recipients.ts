@@ -1,4 +1,9 @@
-import {type Contact, type EmailScoresByAddress, rankEmails} from '@pitchfolio/domain';
+import {
+  type Contact,
+  type EmailScoresByAddress,
+  selectVcardRecipients,
+  type VcardRecipient,
+} from '@pitchfolio/domain';
 import {FieldPath, type Query, type QueryDocumentSnapshot} from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import {ZodError} from 'zod';
@@ -8,11 +13,6 @@ import {getEmailScoreReference} from '../mail';
 
 const PAGE_SIZE = 20;
 
-export interface Recipient {
-  contact: Contact;
-  address: string;
-}
-
 export interface RecipientFilter {
   ownerId: string;
   excludedIds: Set<string>;
@@ -21,7 +21,7 @@ export interface RecipientFilter {
 }
 
 export interface RecipientPage {
-  recipients: Recipient[];
+  recipients: VcardRecipient[];
   skippedCount: number;
   /** Null when no contact remains. */
   lastContactId: string | null;
@@ -71,13 +71,8 @@ export async function readRecipientPage(
 
   const contacts = snapshots
     .flatMap(snapshot => parseContact(snapshot) ?? [])
-    .filter(contact => !contact.isOptedOut)
     .filter(contact => ![contact.id, ...contact.mergedFrom].some(id => excludedIds.has(id)));
-  const scores = await readEmailScores(ownerId, contacts);
-  const recipients = contacts.flatMap(contact => {
-    const bestEmail = rankEmails(contact, scores).find(email => email.isBest);
-    return bestEmail ? [{contact, address: bestEmail.address.trim()}] : [];
-  });
+  const recipients = selectVcardRecipients(contacts, await readEmailScores(ownerId, contacts));
 
   return {
     recipients,

@@ -1,0 +1,62 @@
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {Banner, Button, Row, Screen, SectionTitle, TopBar} from '../../components';
+import {SignInAgainSheet} from '../../components/SignInAgainSheet';
+import {settingsStrings} from '../../constants/strings/settings';
+import {spacing} from '../../constants/theme';
+import {useAccountEmail} from '../../hooks/auth/useAccountEmail';
+import {useDeleteAccount} from '../../hooks/auth/useDeleteAccount';
+import {getErrorMessage} from '../../hooks/useServiceMutation';
+import {requestConfirmation} from '../../store/confirmations';
+
+export function DeleteAccountScreen(): ReactElement {
+  const email = useAccountEmail();
+  const deletion = useDeleteAccount();
+
+  async function confirmDeletion(): Promise<void> {
+    if (await requestConfirmation({...settingsStrings.deleteConfirmation, isDestructive: true})) {
+      deletion.mutate();
+    }
+  }
+
+  return (
+    <Screen
+      isPadded={false}
+      topBar={<TopBar title={settingsStrings.deleteAccount} />}
+      footer={
+        <>
+          {deletion.error && <Banner tone="danger" message={getErrorMessage(deletion.error)} />}
+          <Button
+            variant="danger"
+            icon="delete-outline"
+            label={settingsStrings.confirmDeletion}
+            isBusy={deletion.isPending}
+            onPress={confirmDeletion}
+          />
+        </>
+      }>
+      <Banner
+        tone="warning"
+        icon="alert-outline"
+        title={settingsStrings.deleteWarningTitle}
+        message={settingsStrings.formatDeleteWarning(email)}
+        style={styles.banner}
+      />
+      <SectionTitle icon="delete-outline" title={settingsStrings.deletedData} />
+      {settingsStrings.deletedItems.map(item => (
+        <Row key={item.title} {...item} numberOfLines={0} />
+      ))}
+      {deletion.data === 'signInRequired' && (
+        <SignInAgainSheet
+          message={settingsStrings.signInToDelete}
+          onSignedIn={() => deletion.mutate()}
+          onClose={deletion.reset}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {marginHorizontal: spacing.lg, marginTop: spacing.md, marginBottom: spacing.xs},
+});
