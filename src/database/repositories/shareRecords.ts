@@ -22,7 +22,7 @@ export type ShareCursor = Pick<Share, 'createdAt' | 'id'>;
 export const SHARE_RECORD_TABLES = ['shares', 'history', 'contacts'];
 
 const IS_UNSENT = `status IN ('queued', 'sending', 'failed')
-  AND NOT shares.document ->> 'isFailureDismissed'`;
+  AND NOT (status = 'failed' AND shares.document ->> 'isFailureDismissed')`;
 
 interface ShareRecordRow {
   share: string;

@@ -1,6 +1,6 @@
-import type {PastShare, Share} from '@pitchfolio/domain';
+import type {PastShare} from '@pitchfolio/domain';
 import type {Queryable} from '../database';
-import {IN_LIST, selectCount, selectDocuments} from '../documents';
+import {IN_LIST, selectCount} from '../documents';
 
 // A failed share reached nobody, so it is left out of every count.
 const IS_COUNTED = "status IN ('queued', 'sending', 'sent', 'handedOff')";
@@ -51,10 +51,9 @@ export function listPastShares(source: Queryable, contactId: string): Promise<Pa
 }
 
 /** Returns the send queue, oldest first. */
-export function listPendingShares(source: Queryable): Promise<Share[]> {
-  return selectDocuments(
-    source,
-    'shares',
-    "WHERE status IN ('queued', 'sending') ORDER BY createdAt, rowid",
+export async function listPendingShareIds(source: Queryable): Promise<string[]> {
+  const rows = await source.query<{id: string}>(
+    "SELECT id FROM shares WHERE status IN ('queued', 'sending') ORDER BY createdAt, rowid",
   );
+  return rows.map(row => row.id);
 }
