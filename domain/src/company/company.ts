@@ -1,13 +1,5 @@
 import {z} from 'zod';
-import {splitFullName} from '../files/fullName';
-import {
-  type Audience,
-  type ContactDraft,
-  idSchema,
-  type Role,
-  roleSchema,
-  timeSchema,
-} from '../model';
+import {type Audience, idSchema, type Role, roleSchema, timeSchema} from '../model';
 
 /** The roles that have an invite code. Only another admin can make an admin. */
 export const inviteRoleSchema = roleSchema.exclude(['admin']);
@@ -45,19 +37,3 @@ export const AUDIENCES_BY_ROLE: Record<Role, Audience[]> = {
   employee: ['employees', 'all'],
   partner: ['partners', 'all'],
 };
-
-/** Returns the email address of a member whose profile has no name. */
-export function getMemberName(member: CompanyMember): string {
-  return member.name.trim() || member.email;
-}
-
-export function buildMemberContactDraft(member: CompanyMember): ContactDraft {
-  return {
-    ...splitFullName(member.name),
-    // A partner works for another business.
-    org: member.role === 'partner' ? null : member.companyName,
-    title: null,
-    phones: [],
-    emails: [{label: 'work', address: member.email}],
-  };
-}

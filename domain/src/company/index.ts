@@ -1,3 +1,4 @@
 export * from './company';
 export * from './inviteCode';
+export * from './members';
 export * from './requests';

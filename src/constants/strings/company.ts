@@ -14,9 +14,9 @@ const ROLE_PHRASES: Record<Role, string> = {
 };
 
 export const roleDescriptions: Record<Role, string> = {
-  admin: 'Publishes playbooks, invites people and manages members',
-  employee: 'Shares from the playbooks published for employees',
-  partner: 'Shares from the playbooks published for partners',
+  admin: 'Publishes playbooks and manages members',
+  employee: 'Shares from the playbooks for employees',
+  partner: 'Shares from the playbooks for partners',
 };
 
 export const companyStrings = {
@@ -29,14 +29,35 @@ export const companyStrings = {
   offlineMember: "You're offline. Company playbooks and contacts still work.",
   privacyNote:
     'Members see only the contacts and lists that you share. Your notes, history, actions and follow-ups stay private.',
+  playbooks: 'Company playbooks',
+  contacts: 'Company contacts',
+  formatMemberCount: (count: number): string => formatCount(count, 'member'),
+  formatPlaybookCount: (count: number): string =>
+    count === 0 ? 'None published yet' : `${formatCount(count, 'playbook')} to share from`,
+  formatContactCount: (count: number): string =>
+    count === 0
+      ? 'Share a contact or a list to start'
+      : `${formatCount(count, 'contact')} shared by members`,
   formatPlaybookCopyNotice: (copyName: string): string =>
     `You're no longer an admin, so your unsynced changes were saved as “${copyName}” in your own playbooks.`,
 };
 
 export const companySetupStrings = {
-  heading: 'Sell as a team',
-  introduction:
-    "Share from your company's playbooks and work its contacts together. Your own contacts stay private until you share them.",
+  benefits: {
+    title: 'Sell as a team',
+    playbooks: {
+      title: 'Company playbooks',
+      subtitle: 'Share the material that your admins publish',
+    },
+    contacts: {
+      title: 'Company contacts',
+      subtitle: 'See the contacts and lists that members share',
+    },
+    privacy: {
+      title: 'Yours stay yours',
+      subtitle: 'Your contacts are private until you share them',
+    },
+  },
   offline: "You're offline. Connect to join or create a company.",
   joinTab: 'Join a company',
   createTab: 'Create a company',
@@ -57,6 +78,10 @@ export const inviteStrings = {
     InviteRole,
     string
   >,
+  codeDescriptions: {
+    employee: 'For your own staff',
+    partner: 'For channel partners',
+  } satisfies Record<InviteRole, string>,
   copy: 'Copy',
   copied: 'Code copied',
   share: 'Share',
@@ -76,8 +101,11 @@ export const memberStrings = {
   search: 'Search members',
   noMatchTitle: 'No members found',
   noMatchMessage: 'Try another name or email address.',
+  emptyTitle: 'No co-workers yet',
+  emptyMessage: 'People appear here once they join your company.',
+  seeAll: 'See all',
   save: 'Save role',
-  remove: 'Remove from company',
+  remove: 'Remove member',
   removeConfirm: 'Remove',
   onlyAdmin: "You're the only admin. Make another member an admin before changing your own role.",
   demoteConfirm: 'Change role',
@@ -103,8 +131,7 @@ export const leaveStrings = {
   onlyMemberMessage:
     "You're the only member, so the company closes and its invite codes stop working. Its playbooks become your own.",
   handOverTitle: 'Choose a new admin first',
-  handOverMessage: "You're the only admin. Make another member an admin, and then you can leave.",
-  handOverConfirm: 'Choose admin',
+  handOverMessage: "You're the only admin. Pick who takes over when you leave.",
   formatTitle: (companyName: string): string => `Leave ${companyName}?`,
   formatLeft: (companyName: string): string => `You've left ${companyName}`,
 };
@@ -112,8 +139,6 @@ export const leaveStrings = {
 export const coWorkerStrings = {
   title: 'Choose a co-worker',
   subtitle: "They're added to your contacts.",
-  emptyTitle: 'No co-workers yet',
-  emptyMessage: 'People appear here once they join your company.',
 };
 
 export const assignmentStrings = {

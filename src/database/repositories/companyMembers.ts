@@ -1,5 +1,12 @@
-import {type CompanyMember, foldText, getMemberName} from '@pitchfolio/domain';
+import {
+  type CompanyMember,
+  type Contact,
+  foldText,
+  getEmailKey,
+  getMemberName,
+} from '@pitchfolio/domain';
 import type {Queryable, Transaction} from '../database';
+import {selectDocuments} from '../documents';
 
 /** Returns the cached members of the user's company, by name. */
 export async function listCompanyMembers(source: Queryable): Promise<CompanyMember[]> {
@@ -19,5 +26,21 @@ export async function replaceCompanyMembers(
     `INSERT INTO companyMembers (id, sortKey, document)
      SELECT value ->> 0, value ->> 1, value -> 2 FROM json_each(?)`,
     [JSON.stringify(members.map(member => [member.id, foldText(getMemberName(member)), member]))],
+  );
+}
+
+/** Returns the contacts of `ownerId` that have the email address of `member`. */
+export function listContactsOfMember(
+  source: Queryable,
+  ownerId: string,
+  member: CompanyMember,
+): Promise<Contact[]> {
+  // An index key is the email key, a tab and a name key.
+  const emailKey = getEmailKey({label: '', address: member.email});
+  return selectDocuments(
+    source,
+    'contacts',
+    'WHERE id IN (SELECT contactId FROM contactKeys WHERE key >= ? AND key < ?) AND ownerId = ?',
+    [`${emailKey}\t`, `${emailKey}\n`, ownerId],
   );
 }

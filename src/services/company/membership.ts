@@ -50,8 +50,15 @@ export function joinCompany(context: ServiceContext, request: JoinCompanyRequest
   return changeMembership(context, 'joinCompany', request);
 }
 
-export function leaveCompany(context: ServiceContext): Promise<void> {
-  return changeMembership(context, 'leaveCompany', {});
+/** Leaves the company, after making the member with `successorId`, if any, an admin. */
+export async function leaveCompany(
+  context: ServiceContext,
+  successorId: string | null = null,
+): Promise<void> {
+  if (successorId) {
+    await sendRequest(context, 'changeMemberRole', {memberId: successorId, role: 'admin'});
+  }
+  await changeMembership(context, 'leaveCompany', {});
 }
 
 export function changeMemberRole(
