@@ -5,8 +5,6 @@ import {
   type VcardRecipient,
 } from '@pitchfolio/domain';
 import {FieldPath, type Query, type QueryDocumentSnapshot} from 'firebase-admin/firestore';
-import * as logger from 'firebase-functions/logger';
-import {ZodError} from 'zod';
 import {firestore} from '../common/admin';
 import {parseDocument} from '../common/documents';
 import {getEmailScoreReference} from '../mail';
@@ -35,19 +33,6 @@ export function buildContactsQuery(ownerId: string): Query {
     .where('mergedIntoId', '==', null);
 }
 
-// Rules cannot check the elements of a list, and one malformed contact must not stop the run.
-function parseContact(snapshot: QueryDocumentSnapshot): Contact | null {
-  try {
-    return parseDocument('contacts', snapshot);
-  } catch (error) {
-    if (!(error instanceof ZodError)) {
-      throw error;
-    }
-    logger.info('Skipped a malformed contact', {contactId: snapshot.id});
-    return null;
-  }
-}
-
 async function readEmailScores(
   ownerId: string,
   contacts: Contact[],
@@ -70,7 +55,7 @@ export async function readRecipientPage(
   const snapshots = docs.filter(snapshot => snapshot.createTime.toMillis() <= startedAt);
 
   const contacts = snapshots
-    .flatMap(snapshot => parseContact(snapshot) ?? [])
+    .flatMap(snapshot => parseDocument('contacts', snapshot) ?? [])
     .filter(contact => ![contact.id, ...contact.mergedFrom].some(id => excludedIds.has(id)));
   const recipients = selectVcardRecipients(contacts, await readEmailScores(ownerId, contacts));
 

@@ -47,6 +47,8 @@ export const authStrings = {
   codeResent: 'New code sent. Use the latest email.',
   linkTitle: 'Sign in with your link',
   formatLinkMessage: (email: string): string => `This link signs you in as ${email}.`,
+  passwordRemovalWarning:
+    "Signing in with this link removes the account's password. To keep it, sign in with your password first, then open the link again.",
   passwordRemoved:
     "Your address wasn't confirmed yet, so we removed the earlier password. Use “Forgot password?” to set a new one.",
 

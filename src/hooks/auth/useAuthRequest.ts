@@ -25,8 +25,6 @@ export function useAuthRequest<Input, Result>(
   const {mutate, reset, isPending, error} = useMutation({
     mutationFn: (input: Input) =>
       runAccountRequest(adapters.network, () => sendRequest(firebase, input)),
-    // The input can hold a password, so it does not stay in the mutation cache.
-    gcTime: 0,
     onSuccess: onResult,
     onError(failure) {
       if (!(failure instanceof InputError)) {

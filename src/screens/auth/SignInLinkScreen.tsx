@@ -1,4 +1,5 @@
 import {type ReactElement, useEffect} from 'react';
+import {Banner} from '../../components';
 import {ResendCodeButton} from '../../components/ResendCodeButton';
 import {SubmitRequestButton} from '../../components/SubmitRequestButton';
 import {authStrings} from '../../constants/strings/auth';
@@ -26,6 +27,9 @@ export function SignInLinkScreen({
       title={authStrings.linkTitle}
       message={authStrings.formatLinkMessage(link.email)}
       onBackToSignIn={navigation.popToTop}>
+      {link.purpose === 'confirmEmail' && !signIn.errorMessage && (
+        <Banner tone="warning" message={authStrings.passwordRemovalWarning} />
+      )}
       <SubmitRequestButton
         label={authStrings.signIn}
         request={signIn}
