@@ -132,6 +132,8 @@ export const leaveStrings = {
     "You're the only member, so the company closes and its invite codes stop working. Its playbooks become your own.",
   handOverTitle: 'Choose a new admin first',
   handOverMessage: "You're the only admin. Pick who takes over when you leave.",
+  formatSuccessorNote: (name: string): string =>
+    `${name} becomes the admin and takes over the company playbooks.`,
   formatTitle: (companyName: string): string => `Leave ${companyName}?`,
   formatLeft: (companyName: string): string => `You've left ${companyName}`,
 };

@@ -65,7 +65,7 @@ export function CompanySetup(): ReactElement {
         />
       }>
       {!isOnline && <Banner tone="warning" icon="cloud-off-outline" message={strings.offline} />}
-      <SegmentedControl options={MODE_OPTIONS} value={mode} onChange={setMode} />
+      <SegmentedControl<SetupMode> options={MODE_OPTIONS} value={mode} onChange={setMode} />
       {mode === 'join' && (
         <FormTextField
           control={joinForm.control}
