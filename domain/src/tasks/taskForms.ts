@@ -49,9 +49,11 @@ export function buildActionFormSchema(
   });
 }
 
+export const INTERACTION_TYPES = ['call', 'sms', 'email'] as const;
+
 /** A call or reply that came from the contact, which the user logs by hand. */
 export interface InteractionForm {
-  type: 'call' | 'sms' | 'email';
+  type: (typeof INTERACTION_TYPES)[number];
   at: number;
   detail: string;
 }
@@ -60,7 +62,7 @@ export function buildInteractionFormSchema(
   now: number,
 ): z.ZodType<InteractionForm, InteractionForm> {
   return z.object({
-    type: z.enum(['call', 'sms', 'email']),
+    type: z.enum(INTERACTION_TYPES),
     at: timeSchema.max(now, 'Choose a time that has passed.'),
     detail: remarkSchema,
   });

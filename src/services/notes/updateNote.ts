@@ -1,6 +1,6 @@
 import {noteFormSchema, parseInput} from '@pitchfolio/domain';
 import {getDocument} from '../../database/documents';
-import {listRecordHistory} from '../../database/repositories/recordHistory';
+import {findHistoryItemsByRef} from '../../database/repositories/history';
 import {updateDocuments} from '../../database/writes';
 import type {ServiceContext} from '../context';
 import {buildNoteSummary} from './noteSummary';
@@ -16,7 +16,7 @@ export function updateNote(context: ServiceContext, noteId: string, body: string
     const updatedAt = context.adapters.clock.getTime();
     await updateDocuments(transaction, 'notes', [{document: note, changes: {...form, updatedAt}}]);
 
-    const historyItems = await listRecordHistory(transaction, noteId);
+    const historyItems = await findHistoryItemsByRef(transaction, [noteId]);
     const changes = {summary: buildNoteSummary(form.body)};
     await updateDocuments(
       transaction,

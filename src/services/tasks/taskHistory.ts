@@ -1,7 +1,7 @@
 import {type HistoryItem, isAction, isOpenTask, type Task} from '@pitchfolio/domain';
 import {actionStrings, followUpStrings, taskStrings} from '../../constants/strings/tasks';
 import type {Transaction} from '../../database/database';
-import {listRecordHistory} from '../../database/repositories/recordHistory';
+import {findHistoryItemsByRef} from '../../database/repositories/history';
 import {deleteDocuments, updateDocuments} from '../../database/writes';
 import {formatDate} from '../../utils/formatTime';
 
@@ -20,7 +20,7 @@ export function buildOpeningEvent(task: Task): TaskEvent {
 /** `at` must be later than `task.createdAt`, which identifies the opening event. */
 export function buildClosingEvent(task: Task, at: number): TaskEvent {
   const summary = isAction(task)
-    ? `${taskStrings.states[task.state]}: ${task.title}`
+    ? `${taskStrings.closedStates[task.state === 'cancelled' ? 'cancelled' : 'done']}: ${task.title}`
     : followUpStrings.completedSummary;
   return {...buildOpeningEvent(task), summary, at};
 }
@@ -28,7 +28,7 @@ export function buildClosingEvent(task: Task, at: number): TaskEvent {
 /** Gives the history items of `task` its contact and text. An open task has no closing item. */
 export async function updateTaskHistory(transaction: Transaction, task: Task): Promise<void> {
   const {contactId, originalContactId, contactName} = task;
-  for (const item of await listRecordHistory(transaction, task.id)) {
+  for (const item of await findHistoryItemsByRef(transaction, [task.id])) {
     const isClosingItem = item.at > task.createdAt;
     if (isClosingItem && isOpenTask(task)) {
       await deleteDocuments(transaction, 'history', [item.id]);

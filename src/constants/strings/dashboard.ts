@@ -1,0 +1,25 @@
+export const dashboardStrings = {
+  title: 'Dashboard',
+  overdue: {
+    title: 'Overdue',
+    emptyTitle: 'Nothing is overdue',
+    emptyMessage: "You're up to date with your follow-ups and actions.",
+  },
+  today: {
+    title: 'Due today',
+    emptyTitle: 'Nothing else is due today',
+    emptyMessage: 'Follow-ups and actions appear here on the day they are due.',
+  },
+  sharedThisWeek: 'Shared this week',
+  seeAll: 'See all',
+  formatSeeAllLabel: (sectionTitle: string): string => `See all ${sectionTitle.toLowerCase()}`,
+  latestActivity: 'Latest activity',
+  recents: 'Recents',
+  recentsLabel: 'Open Recents',
+  noActivityTitle: 'Get in touch with a contact',
+  noActivityMessage: 'Your calls, shares and notes will appear here.',
+  emptyTitle: 'Start with your contacts',
+  emptyMessage: "Import or add a contact, and you'll see here who to get in touch with each day.",
+  importContacts: 'Import from device',
+  addContact: 'Add a contact',
+};

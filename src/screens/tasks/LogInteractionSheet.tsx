@@ -1,0 +1,66 @@
+import {INTERACTION_TYPES} from '@pitchfolio/domain';
+import type {ReactElement} from 'react';
+import {useController} from 'react-hook-form';
+import {endOfDay} from 'date-fns/endOfDay';
+import {Button, FormTextField, SegmentedControl, Sheet} from '../../components';
+import {commonStrings} from '../../constants/strings/common';
+import {interactionStrings} from '../../constants/strings/notes';
+import {useInteractionForm} from '../../hooks/tasks/useTaskForms';
+import {useCurrentMinute} from '../../hooks/useCurrentMinute';
+import {DateTimeField} from './DateTimeField';
+
+const TYPE_OPTIONS = INTERACTION_TYPES.map(value => ({
+  value,
+  label: interactionStrings.types[value],
+}));
+
+interface InteractionFormSheetProps {
+  contactId: string;
+  onClose(): void;
+}
+
+/** Logs an incoming call or a reply by hand. The form starts empty each time it is shown. */
+export function LogInteractionSheet({
+  isVisible,
+  ...props
+}: InteractionFormSheetProps & {isVisible: boolean}): ReactElement | null {
+  return isVisible ? <InteractionFormSheet {...props} /> : null;
+}
+
+function InteractionFormSheet({contactId, onClose}: InteractionFormSheetProps): ReactElement {
+  const {control, isDirty, isSaving, submitForm} = useInteractionForm(contactId, onClose);
+  const {field: typeField} = useController({control, name: 'type'});
+  const {field: timeField, fieldState: timeState} = useController({control, name: 'at'});
+  const now = useCurrentMinute();
+  return (
+    <Sheet
+      isVisible
+      title={interactionStrings.title}
+      subtitle={interactionStrings.subtitle}
+      isDirty={isDirty}
+      onClose={onClose}
+      footer={<Button label={commonStrings.save} isBusy={isSaving} onPress={submitForm} />}>
+      <SegmentedControl
+        options={TYPE_OPTIONS}
+        value={typeField.value}
+        onChange={typeField.onChange}
+      />
+      <DateTimeField
+        label={interactionStrings.timeLabel}
+        value={timeField.value}
+        maximumValue={endOfDay(now).getTime()}
+        error={timeState.error?.message}
+        onChange={timeField.onChange}
+      />
+      <FormTextField
+        control={control}
+        name="detail"
+        label={interactionStrings.detailLabel}
+        hint={commonStrings.optional}
+        multiline
+        autoCapitalize="sentences"
+        autoComplete="off"
+      />
+    </Sheet>
+  );
+}
