@@ -13,6 +13,7 @@ export interface MessageEdits {
 }
 
 export interface DraftMessage {
+  item: PlaybookItem;
   subject: string;
   /** The editable text, to which `finalText` adds the media link. */
   text: string;
@@ -40,6 +41,7 @@ export function buildDraftMessage(
   const hasSubject = channel === 'email';
 
   return {
+    item,
     subject,
     text,
     finalText: appendMediaLink(text.trim(), mediaUrl),

@@ -17,3 +17,7 @@ export function getDisplayStatus(
       return share.status;
   }
 }
+
+export function isSharePending({status}: Pick<Share, 'status'>): boolean {
+  return status === 'queued' || status === 'sending';
+}

@@ -27,6 +27,13 @@ const FAILURE_REASONS: Record<ShareFailureReason, string> = {
   contactWithdrawn: 'This contact is no longer shared with you.',
 };
 
+const OUTCOME_NOTICES: Partial<Record<ShareDisplayStatus, (name: string) => string>> = {
+  sent: name => `Email sent to ${name}`,
+  failed: name => `Your email to ${name} wasn't delivered.`,
+  unknown: name => `We couldn't confirm your email to ${name}.`,
+  cancelled: name => `Your email to ${name} was cancelled.`,
+};
+
 export const shareStatusStrings = {
   labels: STATUS_LABELS,
   failureReasons: FAILURE_REASONS,
@@ -36,22 +43,21 @@ export const shareStatusStrings = {
     signInRequired: 'It will be sent once you sign in again.',
   },
   formatQueued: (waitReason: string): string => `Email queued. ${waitReason}`,
-  queuedDescription: 'It will be sent in a moment.',
-  retryingDescription: "The mail server couldn't take it yet. We'll try again shortly.",
-  sendingDescription: 'It is being handed to the mail server.',
-  handedOffDescription: "Messages doesn't tell Pitchfolio whether you pressed Send.",
-  formatSentNotice: (name: string): string => `Email sent to ${name}`,
-  formatFailedNotice: (name: string): string => `Your email to ${name} wasn't delivered.`,
-  formatUnknownNotice: (name: string): string => `We couldn't confirm your email to ${name}.`,
+  descriptions: {
+    queued: 'It will be sent as soon as we can reach the server.',
+    retrying: "The mail server couldn't take it yet. We'll try again shortly.",
+    sending: 'It is being handed to the mail server.',
+    handedOff: "Messages doesn't tell Pitchfolio whether you pressed Send.",
+  },
+  notices: OUTCOME_NOTICES,
   view: 'View',
 
   detailTitle: 'Shared message',
   missingTitle: 'This message is no longer here',
   missingMessage: 'It was cancelled or deleted.',
   channel: 'Channel',
-  item: 'Item',
-  sharedAt: 'Shared',
-  sentAt: 'Sent on',
+  status: 'Status',
+  time: 'When',
   retry: 'Retry',
   retryDiscarded: 'That email had already changed on another phone.',
   notFailedError: 'This email has already been retried.',
@@ -66,7 +72,7 @@ export const shareStatusStrings = {
   cancelConfirmation: {
     title: 'Cancel this email?',
     message: "It won't be sent, and it will be removed from your history.",
-    confirmLabel: 'Cancel email',
+    confirmLabel: "Don't send",
     cancelLabel: 'Keep it',
   },
   cancelUnresolvedMessage:
@@ -76,9 +82,9 @@ export const shareStatusStrings = {
   cancelledUnresolved: 'Email removed. It may already have been sent.',
   notQueuedError: "It's too late to cancel this email.",
 
-  outboxTitle: 'Unsent emails',
-  outboxEmptyTitle: 'Everything has been sent',
-  outboxEmptyMessage: 'Emails that are queued or could not be delivered appear here.',
+  unsentTitle: 'Unsent emails',
+  unsentEmptyTitle: 'Nothing is waiting',
+  unsentEmptyMessage: 'Emails that are queued or could not be delivered appear here.',
   formatFailedCount: (count: number): string =>
     `${formatCount(count, 'email needs', 'emails need')} attention`,
   formatQueuedCount: (count: number): string => `${formatCount(count, 'email')} queued`,

@@ -53,13 +53,6 @@ export const composerStrings = {
     sms: 'Choose a valid mobile number to text.',
     email: 'Choose a valid email address.',
   },
-  invalidAddress: {sms: 'Not a valid number', email: 'Not a valid address'},
-  best: 'Best',
-  bounced: 'Bounced',
-  formatScore: (score: number): string => `Score ${score}`,
-  bouncedTitle: 'This address has bounced',
-  formatBouncedMessage: (address: string): string =>
-    `An earlier email to ${address} came back undelivered, so this one probably will too.`,
   formatOptedOut: (name: string): string =>
     `${name} is marked “Do not contact”, so nothing can be sent.`,
 
@@ -83,14 +76,13 @@ export const composerStrings = {
     `This ${kind.toLowerCase()} has no link yet. Add one before you share it.`,
   linkSavedToItem: 'It will be saved to this item for next time.',
   linkForThisShare: 'This is a company item, so the link is used for this message only.',
-  formatOpenLink: (kind: string): string => `Open ${kind.toLowerCase()}`,
 
   followUp: 'Follow up in 3 days',
-  formatReplacedFollowUp: (due: string): string => `Replaces your follow-up: ${due}`,
+  formatKeptFollowUp: (due: string): string => `Already set: ${due}`,
+  formatReplacedFollowUp: (due: string): string => `Replaces: ${due}`,
 
   send: {sms: 'Open in Messages', email: 'Send email'},
   smsUnavailable: "We couldn't open Messages. Use Copy text, then paste it into any app.",
-  smsOpened: 'Opened in Messages',
   formatSending: (name: string): string => `Sending your email to ${name}…`,
 };
 
@@ -113,7 +105,7 @@ const REWRITE_FAILURES: Record<PersonaliseFailureReason | 'noConnection', string
 
 export const aiStrings = {
   personalise: 'AI personalise',
-  offline: 'AI personalise needs a connection.',
+  offline: 'AI personalise needs a connection',
   consentConfirmation: {
     title: 'Use AI to personalise?',
     message:

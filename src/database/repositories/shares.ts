@@ -33,10 +33,17 @@ export async function countSharesByItem(
   );
 }
 
-export function countSharesSince(source: Queryable, startTime: number): Promise<number> {
-  return selectCount(source, `SELECT count(*) FROM shares WHERE ${IS_COUNTED} AND createdAt >= ?`, [
-    startTime,
-  ]);
+/** Stops counting at `limit`. */
+export function countSharesSince(
+  source: Queryable,
+  startTime: number,
+  limit: number,
+): Promise<number> {
+  return selectCount(
+    source,
+    `SELECT count(*) FROM (SELECT 1 FROM shares WHERE ${IS_COUNTED} AND createdAt >= ? LIMIT ?)`,
+    [startTime, limit],
+  );
 }
 
 /** Returns the contact's shares, newest first. History follows merges, so they are found by it. */

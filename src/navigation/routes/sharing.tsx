@@ -1,8 +1,27 @@
+import type {ComposerStart} from '../../hooks/sharing/useShareDraft';
+import {ShareComposerScreen} from '../../screens/sharing/ShareComposerScreen';
+import {ShareDetailScreen} from '../../screens/sharing/ShareDetailScreen';
+import {UnsentSharesScreen} from '../../screens/sharing/UnsentSharesScreen';
 import {Stack} from '../stack';
 
 export type SharingRoutes = {
-  ShareComposer: {contactId: string; itemId?: string};
+  ShareComposer: {contactId: string} & ComposerStart;
   ShareDetail: {shareId: string};
+  UnsentShares: undefined;
 };
 
-export const sharingScreens = <Stack.Group>{null}</Stack.Group>;
+export const sharingScreens = (
+  <Stack.Group>
+    <Stack.Screen
+      name="ShareComposer"
+      component={ShareComposerScreen}
+      getId={({params}) => params.contactId}
+    />
+    <Stack.Screen
+      name="ShareDetail"
+      component={ShareDetailScreen}
+      getId={({params}) => params.shareId}
+    />
+    <Stack.Screen name="UnsentShares" component={UnsentSharesScreen} />
+  </Stack.Group>
+);

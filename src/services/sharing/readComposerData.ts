@@ -15,7 +15,7 @@ import {listRecentNotes} from '../../database/repositories/notes';
 import {listAllPlaybookItems} from '../../database/repositories/playbookItems';
 import {listPlaybooks} from '../../database/repositories/playbooks';
 import {listPastShares} from '../../database/repositories/shares';
-import {findShareDraft, getIsCopyRequested, type ShareDraft} from './shareDrafts';
+import {findShareDraft, getIsCopyRequested, type StoredShareDraft} from './shareDrafts';
 
 export interface ComposerData {
   contact: Contact;
@@ -24,7 +24,7 @@ export interface ComposerData {
   pastShares: PastShare[];
   scheduledFollowUp: FollowUp | null;
   recentNoteCount: number;
-  storedDraft: ShareDraft | null;
+  storedDraft: StoredShareDraft | null;
   isCopyRequested: boolean;
 }
 
@@ -57,7 +57,7 @@ export async function readComposerData(
     pastShares: await listPastShares(source, contact.id),
     scheduledFollowUp: await findScheduledFollowUp(source, contact.id),
     recentNoteCount: (await listRecentNotes(source, contact.id, MAX_AI_NOTE_COUNT)).length,
-    storedDraft: await findShareDraft(source, contact.id),
+    storedDraft: await findShareDraft(source, contact),
     isCopyRequested: await getIsCopyRequested(source),
   };
 }

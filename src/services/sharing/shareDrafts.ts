@@ -1,4 +1,4 @@
-import type {Channel, MessageEdits, PlaybookItem} from '@pitchfolio/domain';
+import type {Channel, Contact, MessageEdits, PlaybookItem} from '@pitchfolio/domain';
 import type {Queryable, Transaction} from '../../database/database';
 import {findDeviceState, storeDeviceState} from '../../database/repositories/deviceState';
 import {deleteDraft, findDraftValue, storeDraft} from '../../database/repositories/drafts';
@@ -13,14 +13,29 @@ export interface ShareDraft {
   chosenAddresses: Partial<Record<Channel, string>>;
 }
 
+export interface StoredShareDraft {
+  contactId: string;
+  draft: ShareDraft;
+}
+
 const IS_COPY_REQUESTED_KEY = 'isShareCopyRequested';
 
 function getDraftKey(contactId: string): string {
   return `share:${contactId}`;
 }
 
-export function findShareDraft(source: Queryable, contactId: string): Promise<ShareDraft | null> {
-  return findDraftValue(source, getDraftKey(contactId));
+/** Returns the contact's draft, or one that was written for a contact that it has absorbed. */
+export async function findShareDraft(
+  source: Queryable,
+  contact: Contact,
+): Promise<StoredShareDraft | null> {
+  for (const contactId of [contact.id, ...contact.mergedFrom]) {
+    const draft = await findDraftValue<ShareDraft>(source, getDraftKey(contactId));
+    if (draft) {
+      return {contactId, draft};
+    }
+  }
+  return null;
 }
 
 export function deleteShareDraft(transaction: Transaction, contactId: string): Promise<void> {

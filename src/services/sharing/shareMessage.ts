@@ -93,12 +93,12 @@ async function recordShare(
   context: ServiceContext,
   transaction: Transaction,
   share: Share,
-  followUp: ShareRequest['followUp'],
+  {contactId, followUp}: ShareRequest,
 ): Promise<void> {
   if (await findDocument(transaction, 'shares', share.id)) {
     return;
   }
-  const contact = await getSurvivingContact(transaction, share.contactId);
+  const contact = await getSurvivingContact(transaction, contactId);
   await insertDocuments(transaction, 'shares', [share]);
   await recordHistoryItem(context, transaction, contact, {
     type: 'share',
@@ -109,7 +109,7 @@ async function recordShare(
   if (followUp) {
     await scheduleRequestedFollowUp(context, transaction, contact.id, followUp.replacedId);
   }
-  await deleteShareDraft(transaction, contact.id);
+  await deleteShareDraft(transaction, contactId);
 }
 
 /** Queues an email or opens the SMS composer, and records the share with its history item. */
@@ -121,7 +121,7 @@ export async function shareMessage(context: ServiceContext, request: ShareReques
     });
   }
   await context.database.runTransaction(transaction =>
-    recordShare(context, transaction, share, request.followUp),
+    recordShare(context, transaction, share, request),
   );
   return share;
 }

@@ -1,0 +1,102 @@
+import {selectDefaultPlaybook} from '@pitchfolio/domain';
+import {useNavigation} from '@react-navigation/native';
+import {type ReactElement, useState} from 'react';
+import {StyleSheet} from 'react-native';
+import {Banner, EmptyState, Screen, SegmentedControl, TopBar} from '../../components';
+import {CHANNEL_LABELS, composerStrings} from '../../constants/strings/sharing';
+import {spacing} from '../../constants/theme';
+import type {ComposerData} from '../../hooks/sharing/useComposerData';
+import {type ComposerStart, useShareDraft} from '../../hooks/sharing/useShareDraft';
+import {AddLinkSheet} from './AddLinkSheet';
+import {AddressField} from './AddressField';
+import {ComposerFooter} from './ComposerFooter';
+import {ComposerStrips} from './ComposerStrips';
+import {ItemList} from './ItemList';
+import {MessageExtras} from './MessageExtras';
+import {MessageFields} from './MessageFields';
+import {getShortName} from './recipientName';
+import {RestoredDraftBanner} from './RestoredDraftBanner';
+import {useSendForm} from './useSendForm';
+
+const CHANNEL_OPTIONS = (['sms', 'email'] as const).map(value => ({
+  value,
+  label: CHANNEL_LABELS[value],
+}));
+
+interface ComposerProps {
+  data: ComposerData;
+  start: ComposerStart;
+}
+
+/** Lists a playbook's items until one is chosen, and then shows its message. */
+export function Composer({data, start}: ComposerProps): ReactElement {
+  const {contact, playbooks, pastShares} = data;
+  const navigation = useNavigation();
+  const draft = useShareDraft(data, start);
+  const form = useSendForm(data, draft);
+  const [chosenPlaybookId, setChosenPlaybookId] = useState<string>();
+
+  const {message} = draft;
+  const name = getShortName(contact);
+  const topBar = <TopBar title={composerStrings.formatTitle(name)} />;
+  const playbook =
+    playbooks.find(({id}) => id === (chosenPlaybookId ?? message?.item.playbookId)) ??
+    selectDefaultPlaybook(playbooks, contact.industry, pastShares);
+  const strips = (
+    <>
+      {playbook && (
+        <ComposerStrips {...{data, draft, playbook}} onChoosePlaybook={setChosenPlaybookId} />
+      )}
+      {contact.isOptedOut && (
+        <Banner
+          tone="danger"
+          icon="account-cancel-outline"
+          message={composerStrings.formatOptedOut(name)}
+          style={styles.pinnedBanner}
+        />
+      )}
+    </>
+  );
+
+  if (!message) {
+    return (
+      <Screen topBar={topBar} strips={strips} isPadded={false}>
+        {playbook ? (
+          <ItemList items={playbook.items} pastShares={pastShares} onSelect={draft.selectItem} />
+        ) : (
+          <EmptyState
+            icon="book-open-page-variant-outline"
+            title={composerStrings.noPlaybooksTitle}
+            message={composerStrings.noPlaybooksMessage}
+            action={{
+              label: composerStrings.openPlaybooks,
+              onPress: () => navigation.navigate('Tabs', {screen: 'Playbooks'}, {pop: true}),
+            }}
+          />
+        )}
+      </Screen>
+    );
+  }
+
+  const footer = <ComposerFooter data={data} channel={draft.channel} form={form} />;
+  return (
+    <Screen key="message" topBar={topBar} strips={strips} footer={footer}>
+      {draft.isRestored && <RestoredDraftBanner onDiscard={draft.discardEdits} />}
+      <SegmentedControl
+        options={CHANNEL_OPTIONS}
+        value={draft.channel}
+        onChange={draft.selectChannel}
+      />
+      <AddressField data={data} draft={draft} form={form} />
+      <MessageFields key={message.item.id} {...{data, draft, message}} errors={form.errors} />
+      <MessageExtras {...{data, message, form}} channel={draft.channel} />
+      {form.openSheet === 'addLink' && (
+        <AddLinkSheet item={message.item} draft={draft} onClose={() => form.setOpenSheet(null)} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  pinnedBanner: {borderRadius: 0, paddingLeft: spacing.lg},
+});

@@ -1,0 +1,68 @@
+import {type DraftMessage, measureSms} from '@pitchfolio/domain';
+import {type ReactElement, useDeferredValue, useMemo} from 'react';
+import {Banner, TextField} from '../../components';
+import {aiStrings, composerStrings, formatSmsLength} from '../../constants/strings/sharing';
+import type {ComposerData} from '../../hooks/sharing/useComposerData';
+import {useRewrite} from '../../hooks/sharing/useRewrite';
+import type {DraftControl} from '../../hooks/sharing/useShareDraft';
+import {PersonaliseButton} from './PersonaliseButton';
+import type {SendErrors} from './useSendForm';
+
+interface MessageFieldsProps {
+  data: ComposerData;
+  draft: DraftControl;
+  message: DraftMessage;
+  errors: SendErrors;
+}
+
+/** The editable subject and text, with AI personalise and its result. */
+export function MessageFields({data, draft, message, errors}: MessageFieldsProps): ReactElement {
+  const rewrite = useRewrite(draft, message.text);
+  const smsText = useDeferredValue(draft.channel === 'sms' ? message.finalText : null);
+  const smsLength = useMemo(
+    () => (smsText === null ? undefined : formatSmsLength(measureSms(smsText))),
+    [smsText],
+  );
+
+  return (
+    <>
+      {draft.channel === 'email' && (
+        <TextField
+          label={composerStrings.subject}
+          value={message.subject}
+          error={errors.subject}
+          autoCapitalize="sentences"
+          autoComplete="off"
+          returnKeyType="done"
+          onChangeText={subject => draft.editMessage({subject})}
+        />
+      )}
+      <TextField
+        label={composerStrings.message}
+        hint={<PersonaliseButton data={data} rewrite={rewrite} />}
+        value={message.text}
+        helperText={smsLength}
+        error={errors.finalText}
+        multiline
+        minHeight={draft.channel === 'email' ? 170 : 130}
+        autoCapitalize="sentences"
+        autoComplete="off"
+        onChangeText={text => draft.editMessage({text})}
+      />
+      {rewrite.outcome?.isApplied === true && (
+        <Banner
+          icon="creation-outline"
+          message={aiStrings.rewritten}
+          action={{label: aiStrings.undo, onPress: rewrite.undoRewrite}}
+        />
+      )}
+      {rewrite.outcome?.isApplied === false && (
+        <Banner
+          tone="warning"
+          message={rewrite.outcome.reason}
+          onDismiss={rewrite.dismissOutcome}
+        />
+      )}
+    </>
+  );
+}
