@@ -1,0 +1,139 @@
+import {
+  collapseToSingleLine,
+  formatMediaUrl,
+  isMediaRequired,
+  type PlaybookItem,
+  renderTemplate,
+} from '@pitchfolio/domain';
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {Badge, Card, Icon, IconButton, IconTile, Text, Touchable} from '../../components';
+import {ITEM_KINDS} from '../../constants/itemKinds';
+import {itemStrings, playbookStrings} from '../../constants/strings/playbooks';
+import {radius, sizes, spacing} from '../../constants/theme';
+import {createThemedStyles} from '../../hooks/useTheme';
+import {joinParts} from '../../utils/formatText';
+import {PLACEHOLDER_VALUES} from './placeholderValues';
+
+interface ItemCardProps {
+  item: PlaybookItem;
+  shareCount: number;
+  isEditable: boolean;
+  onOpen(): void;
+  onShowOptions(): void;
+  onShare(): void;
+}
+
+export function ItemCard({
+  item,
+  shareCount,
+  isEditable,
+  onOpen,
+  onShowOptions,
+  onShare,
+}: ItemCardProps): ReactElement {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const {title, mediaUrl} = item;
+  const kind = ITEM_KINDS[item.kind];
+  const excerpt = renderTemplate(item.body, {...PLACEHOLDER_VALUES, mediaUrl: null}).text;
+
+  return (
+    <Card isPadded={false} style={styles.card}>
+      <Touchable onPress={onOpen} style={styles.face}>
+        <View style={styles.header}>
+          <IconTile icon={kind.icon} />
+          <View style={styles.fill}>
+            <Text variant="cardTitle" numberOfLines={2}>
+              {title}
+            </Text>
+            <Text variant="secondary">
+              {joinParts(
+                kind.label,
+                shareCount > 0 && playbookStrings.formatShareCount(shareCount),
+              )}
+            </Text>
+          </View>
+        </View>
+        <Text variant="compact" numberOfLines={2}>
+          {collapseToSingleLine(excerpt)}
+        </Text>
+      </Touchable>
+      <View style={styles.actions}>
+        <View style={styles.linkSlot}>
+          {mediaUrl ? (
+            <Touchable
+              role="link"
+              aria-label={itemStrings.formatOpenLink(title)}
+              onPress={() => navigation.navigate('MediaViewer', {url: mediaUrl, title})}
+              style={styles.target}>
+              <Icon name="link-variant" size={18} />
+              <Text variant="label" color="primary" numberOfLines={1} style={styles.linkText}>
+                {formatMediaUrl(mediaUrl)}
+              </Text>
+            </Touchable>
+          ) : null}
+          {!mediaUrl && isEditable && isMediaRequired(item.kind) && (
+            <Touchable
+              aria-label={itemStrings.formatAddLink(title)}
+              onPress={onOpen}
+              style={styles.target}>
+              <Badge tone="warning" icon="link-variant-plus" label={itemStrings.needsLink} />
+            </Touchable>
+          )}
+        </View>
+        <IconButton
+          icon="dots-horizontal"
+          label={itemStrings.formatOptions(title)}
+          onPress={onShowOptions}
+        />
+        <Touchable
+          aria-label={itemStrings.formatShare(title)}
+          onPress={onShare}
+          style={styles.target}>
+          <View style={styles.share}>
+            <Icon name="send-outline" size={18} />
+            <Text variant="compactStrong" color="primary">
+              {itemStrings.share}
+            </Text>
+          </View>
+        </Touchable>
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  card: {marginHorizontal: spacing.lg, marginBottom: spacing.md},
+  face: {gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: 14, paddingBottom: spacing.md},
+  header: {flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md},
+  fill: {flex: 1},
+  actions: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    marginHorizontal: spacing.lg,
+    paddingVertical: 2,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+  linkSlot: {flex: 1, alignItems: 'flex-start'},
+  target: {
+    maxWidth: '100%',
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+  },
+  linkText: {flexShrink: 1},
+  share: {
+    minHeight: 34,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: spacing.md,
+    borderRadius: radius.card,
+    backgroundColor: colors.tint,
+  },
+}));

@@ -1,0 +1,143 @@
+import {
+  buildMergeValues,
+  composeMessage,
+  getDisplayName,
+  isMediaRequired,
+  measureSms,
+  normalizeMediaUrl,
+} from '@pitchfolio/domain';
+import {type ReactElement, useState} from 'react';
+import {
+  Button,
+  ButtonRow,
+  FieldFrame,
+  FormTextField,
+  type IconAction,
+  Screen,
+  SelectorStrip,
+  TopBar,
+} from '../../components';
+import {ContactPickerSheet} from '../../components/ContactPickerSheet';
+import {commonStrings} from '../../constants/strings/common';
+import {itemStrings, playbookStrings} from '../../constants/strings/playbooks';
+import {formatSmsLength} from '../../constants/strings/sharing';
+import {useItemCommands} from '../../hooks/playbooks/useItemCommands';
+import {useItemForm} from '../../hooks/playbooks/useItemForm';
+import {usePlaybook} from '../../hooks/playbooks/usePlaybooks';
+import {usePreviewContact} from '../../hooks/playbooks/usePreviewContact';
+import {useProfile} from '../../hooks/useProfile';
+import type {StackScreenProps} from '../../navigation/types';
+import {ItemKindStrip} from './ItemKindStrip';
+import {ItemTextFields} from './ItemTextFields';
+import {MessageBubble} from './MessageBubble';
+import {PLACEHOLDER_VALUES} from './placeholderValues';
+import {UnknownFieldsBanner} from './UnknownFieldsBanner';
+
+export function PlaybookItemEditorScreen({
+  route,
+  navigation,
+}: StackScreenProps<'PlaybookItemEditor'>): ReactElement {
+  const {playbookId, item = null} = route.params;
+  const profile = useProfile();
+  const {data: playbook} = usePlaybook(playbookId);
+  const {control, values, ...form} = useItemForm(playbookId, item);
+  const {deleteItem} = useItemCommands();
+  const [contact, setContact] = usePreviewContact(playbook?.industry ?? null);
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
+
+  const mediaUrl = normalizeMediaUrl(values.mediaUrl ?? '');
+  const mergeValues = contact ? buildMergeValues(contact, profile, mediaUrl) : PLACEHOLDER_VALUES;
+  const message = composeMessage(
+    {...values, mediaUrl},
+    {...mergeValues, mediaUrl: mediaUrl ?? PLACEHOLDER_VALUES.mediaUrl},
+  );
+  const actions: IconAction[] = item
+    ? [
+        {
+          icon: 'trash-can-outline',
+          label: itemStrings.delete,
+          onPress: () => deleteItem(item, form.close),
+        },
+      ]
+    : [];
+
+  return (
+    <Screen
+      topBar={<TopBar title={item ? itemStrings.edit : itemStrings.newItem} actions={actions} />}
+      strips={
+        <>
+          <SelectorStrip
+            icon="book-open-page-variant-outline"
+            label={playbook?.name ?? playbookStrings.fallbackTitle}
+          />
+          <ItemKindStrip control={control} />
+        </>
+      }
+      footer={
+        <ButtonRow>
+          <Button variant="tonal" label={commonStrings.cancel} onPress={navigation.goBack} />
+          <Button label={commonStrings.save} isBusy={form.isSaving} onPress={form.submit} />
+        </ButtonRow>
+      }>
+      <FormTextField
+        control={control}
+        name="title"
+        label={itemStrings.title}
+        placeholder={itemStrings.titlePlaceholder}
+        autoCapitalize="sentences"
+        autoComplete="off"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.focusField('subject')}
+      />
+      <ItemTextFields
+        control={control}
+        smsLength={formatSmsLength(measureSms(message.text))}
+        onFocusField={form.focusField}
+      />
+      <UnknownFieldsBanner unknownFields={message.unknownFields} />
+      <FormTextField
+        control={control}
+        name="mediaUrl"
+        label={itemStrings.link}
+        hint={
+          !values.mediaUrl &&
+          (isMediaRequired(values.kind) ? itemStrings.linkNeeded : commonStrings.optional)
+        }
+        placeholder={itemStrings.linkPlaceholder}
+        inputMode="url"
+        autoCapitalize="none"
+        autoComplete="url"
+        autoCorrect={false}
+        returnKeyType="done"
+      />
+      <FieldFrame
+        label={
+          contact ? itemStrings.formatPreviewTitle(getDisplayName(contact)) : itemStrings.preview
+        }
+        hint={
+          contact && (
+            <Button
+              variant="text"
+              label={itemStrings.changeContact}
+              accessibilityLabel={itemStrings.choosePreviewContact}
+              onPress={() => setIsPickerVisible(true)}
+            />
+          )
+        }>
+        <MessageBubble
+          subject={values.subject && message.subject}
+          text={message.text}
+          mediaUrl={mediaUrl}
+        />
+      </FieldFrame>
+      <ContactPickerSheet
+        isVisible={isPickerVisible}
+        title={itemStrings.choosePreviewContact}
+        preferredIndustry={playbook?.industry}
+        onSelect={setContact}
+        onClose={() => setIsPickerVisible(false)}
+      />
+    </Screen>
+  );
+}
