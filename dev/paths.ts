@@ -6,3 +6,7 @@ export const PROJECT_DIRECTORY = path.resolve(__dirname, '..');
 export function getOutputPath(...segments: string[]): string {
   return path.join(PROJECT_DIRECTORY, '.dev', ...segments);
 }
+
+export function getExecutablePath(commandName: string): string {
+  return path.join(PROJECT_DIRECTORY, 'node_modules', '.bin', commandName);
+}

@@ -7,6 +7,7 @@ import type {
 export interface FakeDeviceContactsAdapter extends DeviceContactsAdapter {
   getRecords(): DeviceContactRecord[];
   setRecords(records: DeviceContactRecord[]): void;
+  getPermissionSync(): ContactsPermission;
   /** The permission starts as `undetermined`. */
   setPermission(permission: ContactsPermission): void;
   /** Sets the user's answer to the system prompt. The default is `granted`. */
@@ -21,6 +22,7 @@ export function createFakeDeviceContactsAdapter(): FakeDeviceContactsAdapter {
   let readCount = 0;
   return {
     getPermission: async () => permission,
+    getPermissionSync: () => permission,
     async requestPermission() {
       if (permission === 'undetermined') {
         permission = promptResult;

@@ -12,6 +12,7 @@ export interface FakeHandOffAdapter extends HandOffAdapter {
   getHandOffs(): HandOff[];
   /** While failing, each method rejects as if no app could handle it. */
   setFailing(isFailing: boolean): void;
+  isFailing(): boolean;
 }
 
 export function createFakeHandOffAdapter(): FakeHandOffAdapter {
@@ -32,6 +33,7 @@ export function createFakeHandOffAdapter(): FakeHandOffAdapter {
     openBrowser: url => recordHandOff({type: 'browser', url}),
     openSystemSettings: () => recordHandOff({type: 'settings'}),
     getHandOffs: () => [...handOffs],
+    isFailing: () => isFailing,
     setFailing(nextIsFailing) {
       isFailing = nextIsFailing;
     },

@@ -18,6 +18,7 @@ export interface FakeNotificationsAdapter extends NotificationsAdapter {
   getDisplayedNotifications(): ReminderNotification[];
   /** Taps a displayed notification, which removes it from the tray. */
   pressNotification(id: string): void;
+  getPermissionSync(): NotificationPermission;
   /** The permission starts as `undetermined`. */
   setPermission(permission: NotificationPermission): void;
   /** Sets the user's answer to the system prompt. The default is `granted`. */
@@ -61,6 +62,7 @@ export function createFakeNotificationsAdapter(clock: FakeClock): FakeNotificati
 
   return {
     getPermission: async () => permission,
+    getPermissionSync: () => permission,
     async requestPermission() {
       if (permission === 'undetermined') {
         permission = promptResult;

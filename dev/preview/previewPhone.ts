@@ -1,0 +1,17 @@
+import type {FirebaseClient} from '../../src/api/firebaseClient';
+import type {FakeAdapters} from '../fakes/createFakeAdapters';
+
+/** What phone.html offers to the control panel and to screenshot scenes. */
+export interface PreviewPhone {
+  adapters: FakeAdapters;
+  firebase: FirebaseClient;
+  /** Signs in to a test login. */
+  signIn(email: string): Promise<void>;
+  waitUntilIdle(): Promise<void>;
+}
+
+declare global {
+  interface Window {
+    previewPhone?: PreviewPhone;
+  }
+}
