@@ -1,3 +1,4 @@
+import {getContactDetails} from '../contacts/contactChanges';
 import {MAX_EMAIL_COUNT, MAX_PHONE_COUNT} from '../limits';
 import type {ContactDetails, ContactDraft} from '../model';
 import {getEmailKey, getPhoneKey} from './duplicateKeys';
@@ -18,20 +19,10 @@ export function mapTextFields(
   };
 }
 
-/** Returns the editable fields of a contact or draft, and no others. */
-export function pickContactDetails(contact: ContactDraft): ContactDetails {
-  return {
-    ...mapTextFields(field => contact[field]),
-    phones: contact.phones,
-    emails: contact.emails,
-    isOptedOut: contact.isOptedOut ?? false,
-  };
-}
-
 export function hasSameDetails(firstContact: ContactDraft, secondContact: ContactDraft): boolean {
   return (
-    JSON.stringify(pickContactDetails(firstContact)) ===
-    JSON.stringify(pickContactDetails(secondContact))
+    JSON.stringify(getContactDetails(firstContact)) ===
+    JSON.stringify(getContactDetails(secondContact))
   );
 }
 

@@ -32,6 +32,13 @@ export function getDeviceIdentityKeys(record: DeviceRecordContent): string[] {
   return [...values, ...(hasOrgKey ? [`org:${orgKey}`] : [])].map(value => `${nameKey}|${value}`);
 }
 
+/** Returns keys of which one in common recognises a record after a change of its id or content. */
+export function getDeviceRecognitionKeys(recordId: string, record: DeviceRecordContent): string[] {
+  const nameKey = getNameKey(record) || getTextKey(record.org);
+  const values = [nameKey, ...getPersonalValues(record)].filter(Boolean);
+  return [...getDeviceIdentityKeys(record), ...values.map(value => `id:${recordId}|${value}`)];
+}
+
 /** True when `record` is an edit of the `snapshot` with its id, not another person on a reused id. */
 export function isEditOfSnapshot(
   record: DeviceRecordContent,

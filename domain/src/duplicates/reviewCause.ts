@@ -1,6 +1,6 @@
 import type {Contact} from '../model';
 import {isConclusiveMatch} from './classifyContactPair';
-import {exceedsValueLimits} from './detailFields';
+import {exceedsValueLimits, hasSameDetails} from './detailFields';
 import {mergeContactDetails} from './mergeDetails';
 import {countConflictingNames, hasSameName} from './names';
 
@@ -26,7 +26,11 @@ export function findReviewCause(
   matchKey: string,
   isKeyAmbiguous: boolean,
 ): ReviewCause | null {
-  if (isKeyAmbiguous && !hasSameName(firstContact, secondContact)) {
+  if (
+    isKeyAmbiguous &&
+    !hasSameName(firstContact, secondContact) &&
+    !hasSameDetails(firstContact, secondContact)
+  ) {
     return 'manyNames';
   }
   if (!isConclusiveMatch(firstContact, secondContact, matchKey)) {
