@@ -1,4 +1,4 @@
-import {configure, fireEvent, screen} from '@testing-library/react-native';
+import {configure, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 configure({asyncUtilTimeout: 20_000});
 
@@ -21,7 +21,12 @@ export function pressButton(name: Name) {
 
 /** Replaces the text of the field labelled `label`. */
 export async function typeText(label: Name, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+  const field = await waitFor(() => {
+    const [input] = screen.getAllByLabelText(label).filter(({props}) => props.onChangeText);
+    expect(input).toBeDefined();
+    return input;
+  });
+  fireEvent.changeText(field, text);
 }
 
 export function openTab(name: Name) {

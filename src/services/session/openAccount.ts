@@ -3,6 +3,7 @@ import {findDeviceState, storeDeviceState} from '../../database/repositories/dev
 import {createSyncEngine} from '../../sync/syncEngine';
 import {createId} from '../../utils/ids';
 import type {ServiceContext} from '../context';
+import {reconcileAccount} from '../reconciliation/reconcileAccount';
 import {reportError} from '../reportError';
 import {BACKGROUND_JOBS} from './backgroundJobs';
 
@@ -46,7 +47,7 @@ export async function openAccount(
     database,
     firebase,
     network: adapters.network,
-    reconcile: async () => {},
+    reconcile: () => reconcileAccount(context),
     reportDroppedEdit: message => showNotice({tone: 'info', message}),
     reportError: error => reportError('Sync', error),
   });
