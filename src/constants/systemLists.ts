@@ -1,14 +1,14 @@
 import {ACTIVITY_PERIOD_DAYS, type SystemListId} from '@pitchfolio/domain';
 import type {IconName} from './theme';
 
-interface SystemListDescription {
+export interface ListDescription {
   icon: IconName;
   name: string;
   description: string;
   emptyMessage: string;
 }
 
-export const SYSTEM_LISTS: Record<SystemListId, SystemListDescription> = {
+export const SYSTEM_LISTS: Record<SystemListId, ListDescription> = {
   recent: {
     icon: 'history',
     name: 'Recent',

@@ -12,12 +12,11 @@ export const listStrings = {
 
   noListsTitle: 'Group contacts your way',
   noListsMessage: 'Make a list for a territory, an event or this quarter’s deals.',
-  noMembersTitle: 'Nobody here yet',
+  noMembersTitle: 'Nobody in this list',
   noOwnMembersMessage: 'Add the contacts that belong in this list.',
   noSharedMembersMessage: 'Contacts appear here when the list’s owner adds them.',
   missingTitle: 'This list is no longer available',
   missingMessage: 'It was deleted, or its owner stopped sharing it.',
-  openContacts: 'Go to Contacts',
 
   newList: 'New list',
   createList: 'Create list',
@@ -30,14 +29,14 @@ export const listStrings = {
   deleteList: 'Delete list',
   formatDeleteTitle: (name: string): string => `Delete “${name}”?`,
   deleteMessage: 'The contacts in it stay in Contacts.',
-  listDeleted: 'List deleted',
+  ownListDescription: 'My list',
 
   addMembers: 'Add contacts',
   removeMembers: 'Remove contacts',
   add: 'Add',
   remove: 'Remove',
-  done: 'Done',
-  noList: 'Not in any list',
+  addToList: 'Add to list',
+  removeFromList: 'Remove from list',
   formatMembersAdded: (count: number): string => `Added ${formatCount(count, 'contact')}`,
   formatMembersRemoved: (count: number): string =>
     `Removed ${formatCount(count, 'contact')} from the list`,

@@ -1,16 +1,16 @@
-import {FlashList} from '@shopify/flash-list';
 import {isSameDay} from 'date-fns';
 import {type ReactElement, useState} from 'react';
-import {QueryState, SectionTitle} from '../../components';
+import {SectionTitle} from '../../components';
 import {HistoryItemSheet} from '../../components/HistoryItemSheet';
 import {HistoryRow} from '../../components/HistoryRow';
+import {PagedList} from '../../components/PagedList';
 import {
   type HistoryEntry,
   type HistoryFilter,
   useHistoryPages,
 } from '../../hooks/history/useHistory';
 import type {HistorySelection} from '../../hooks/history/useHistorySelection';
-import {useAdapters} from '../../hooks/useEnvironment';
+import {useCurrentMinute} from '../../hooks/useCurrentMinute';
 import {formatDayHeading, formatTime} from '../../utils/formatTime';
 
 interface HistoryListProps {
@@ -29,7 +29,7 @@ export function HistoryList({
   empty,
 }: HistoryListProps): ReactElement {
   const query = useHistoryPages(filter);
-  const now = useAdapters().clock.getTime();
+  const now = useCurrentMinute();
   const [openedEntry, setOpenedEntry] = useState<HistoryEntry | null>(null);
   const {selectedIds, toggleItem} = selection;
 
@@ -54,19 +54,13 @@ export function HistoryList({
 
   return (
     <>
-      <QueryState query={query} empty={empty}>
-        {entries => (
-          <FlashList
-            data={entries}
-            keyExtractor={entry => entry.id}
-            renderItem={({item, index}) => renderEntry(item, entries[index - 1])}
-            maintainVisibleContentPosition={{disabled: true}}
-            keyboardShouldPersistTaps="handled"
-            keyboardDismissMode="on-drag"
-            onEndReached={() => query.fetchNextPage({cancelRefetch: false})}
-          />
-        )}
-      </QueryState>
+      <PagedList
+        query={query}
+        scrollResetKey={JSON.stringify(filter)}
+        empty={empty}
+        getKey={entry => entry.id}
+        renderItem={renderEntry}
+      />
       <HistoryItemSheet
         entry={openedEntry}
         canOpenContact={!isContactPage}
