@@ -1,6 +1,12 @@
+import {randomUUID} from 'node:crypto';
 import {PORTS} from '../../dev/ports';
 import type {RecordedAiRequest, ScriptedAiReply} from '../../dev/servers/fakeAiServer';
 import {callControlApi} from './controlApi';
+
+/** Returns a unique word. It has no digits, which the function could mask as a phone number. */
+export function createAiMarker(): string {
+  return randomUUID().replace(/\d/g, digit => 'ghijklmnop'[Number(digit)]);
+}
 
 /** Returns the requests to the fake AI endpoint whose messages contain `marker`. */
 export function listAiRequests(marker: string): Promise<RecordedAiRequest[]> {
