@@ -10,6 +10,7 @@ import {spacing} from '../../constants/theme';
 import {type Dashboard, useDashboard} from '../../hooks/dashboard/useDashboard';
 import {useCurrentMinute} from '../../hooks/useCurrentMinute';
 import {formatLongDate} from '../../utils/formatTime';
+import {UnsentSharesStrip} from '../sharing/UnsentSharesStrip';
 import {NewFollowUpSheets} from '../tasks/NewFollowUpSheets';
 import {ActivitySection} from './ActivitySection';
 import {CountTiles} from './CountTiles';
@@ -22,11 +23,14 @@ export function DashboardScreen(): ReactElement {
     <Screen
       topBar={<TabTopBar title={dashboardStrings.title} />}
       strips={
-        <SelectorStrip
-          icon="calendar-blank-outline"
-          label={formatLongDate(now)}
-          trailing={<SyncStatusBadge />}
-        />
+        <>
+          <SelectorStrip
+            icon="calendar-blank-outline"
+            label={formatLongDate(now)}
+            trailing={<SyncStatusBadge />}
+          />
+          <UnsentSharesStrip />
+        </>
       }
       isPadded={false}>
       <SessionExpiredBanner style={styles.banner} />

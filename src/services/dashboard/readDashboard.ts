@@ -11,6 +11,7 @@ import {buildTaskFilter, type TaskListName} from '../tasks/taskLists';
 /** Counting stops just past this value, so the Dashboard's cost does not grow with the account. */
 export const MAX_EXACT_COUNT = 999;
 
+const COUNT_LIMIT = MAX_EXACT_COUNT + 1;
 const TASK_ROW_COUNT = 3;
 const HISTORY_ROW_COUNT = 5;
 
@@ -26,7 +27,7 @@ export async function readDashboard({adapters, database}: ServiceContext): Promi
   const now = adapters.clock.getTime();
 
   function countList(listName: TaskListName): Promise<number> {
-    return countOpenTasks(database, buildTaskFilter(listName, now), MAX_EXACT_COUNT + 1);
+    return countOpenTasks(database, buildTaskFilter(listName, now), COUNT_LIMIT);
   }
 
   async function readFirstTasks(collection: TaskCollection): Promise<TaskEntry[]> {
@@ -41,7 +42,7 @@ export async function readDashboard({adapters, database}: ServiceContext): Promi
     today: await countList('today'),
     followUps: await countList('followUps'),
     actions: await countList('actions'),
-    sharedThisWeek: await countSharesSince(database, startOfISOWeek(now).getTime()),
+    sharedThisWeek: await countSharesSince(database, startOfISOWeek(now).getTime(), COUNT_LIMIT),
   };
   return {
     isEmpty: counts.followUps + counts.actions === 0 && !(await hasContactsOrHistory(database)),
