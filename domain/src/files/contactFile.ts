@@ -1,3 +1,4 @@
+import {InputError} from '../InputError';
 import type {ContactDraft} from '../model';
 import {type ContactsCsv, openContactsCsv, readContactsCsv} from './csv/contactsCsv';
 import {readTableRows} from './csv/csvTable';
@@ -11,7 +12,15 @@ export type ContactFile = {name: string} & (
 
 export type ContactFileFormat = ContactFile['format'];
 
+// JSON, HTML, XML, RTF, PDF or iCalendar under a file name that does not say so.
+const OTHER_FORMAT_PATTERN = /^\s*(?:\{|\[\s*\{|<[!?a-z]|%PDF|BEGIN:VCALENDAR)/i;
+
 export function openContactFile(name: string, text: string): ContactFile {
+  if (OTHER_FORMAT_PATTERN.test(text)) {
+    throw new InputError(
+      "This isn't a CSV or vCard file. Export your contacts again in one of those formats.",
+    );
+  }
   const isVcard = /^\s*BEGIN:VCARD/i.test(text) || /\.(?:vcf|vcard)$/i.test(name);
   return isVcard
     ? {name, format: 'vcard', cardTexts: openVcards(text)}

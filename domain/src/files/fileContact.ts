@@ -59,8 +59,14 @@ const contactDraftSchema = contactDetailsSchema
   .partial({industry: true, isOptedOut: true, note: true});
 
 /** True for a number such as 4.15555E+09, whose last digits a spreadsheet has discarded. */
-export function isScientificNotation(text: string): boolean {
+function isScientificNotation(text: string): boolean {
   return SCIENTIFIC_NOTATION_PATTERN.test(text);
+}
+
+export function countTruncatedNumbers(contacts: ContactDraft[]): number {
+  return contacts
+    .flatMap(contact => contact.phones)
+    .filter(phone => !phone.e164 && isScientificNotation(phone.rawText)).length;
 }
 
 function removeRepeats<Value>(values: Value[], getKey: (value: Value) => string): Value[] {

@@ -5,10 +5,10 @@ export {
   type ContactColumn,
   setColumnMeaning,
 } from './csv/contactColumns';
-export {parseContactsCsv} from './csv/contactsCsv';
+export {parseContactsCsv, setFirstRowAsHeader} from './csv/contactsCsv';
 export * from './csv/contactsCsvExport';
 export * from './csv/playbookCsv';
-export {isScientificNotation, type ParsedContacts} from './fileContact';
+export {countTruncatedNumbers, type ParsedContacts} from './fileContact';
 export {UNDECODABLE_FILE_MESSAGE} from './fileText';
 export {
   type ParsedFile,

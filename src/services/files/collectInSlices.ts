@@ -1,29 +1,27 @@
-import {yieldToEventLoop} from '../../utils/chunks';
+import {yieldWhenDue} from '../../utils/timeSlices';
 
-const SLICE_DURATION_MS = 40;
+const ROWS_PER_PROGRESS_REPORT = 250;
 
-interface SliceOptions {
+interface CollectOptions {
   signal?: AbortSignal;
   onProgress?(rowCount: number): void;
 }
 
-/** Reads the lazily parsed `rows`, yielding to the UI between slices. An abort ends it early. */
+/** Reads the lazily parsed `rows`, yielding to the UI between time slices. An abort ends it early. */
 export async function collectInSlices<Row>(
   rows: Iterable<Row>,
-  {signal, onProgress}: SliceOptions = {},
+  {signal, onProgress}: CollectOptions = {},
 ): Promise<Row[]> {
   const collectedRows: Row[] = [];
-  let sliceEndTime = Date.now() + SLICE_DURATION_MS;
   for (const row of rows) {
-    collectedRows.push(row);
-    if (Date.now() >= sliceEndTime) {
-      onProgress?.(collectedRows.length);
-      await yieldToEventLoop();
-      sliceEndTime = Date.now() + SLICE_DURATION_MS;
-    }
     if (signal?.aborted) {
       break;
     }
+    collectedRows.push(row);
+    if (collectedRows.length % ROWS_PER_PROGRESS_REPORT === 0) {
+      onProgress?.(collectedRows.length);
+    }
+    await yieldWhenDue();
   }
   return collectedRows;
 }

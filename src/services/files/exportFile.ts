@@ -1,5 +1,11 @@
+import {InputError} from '@pitchfolio/domain';
 import type {ExportFile} from '../../platform';
 import type {ServiceContext} from '../context';
+
+export interface ExportProgress {
+  completedCount: number;
+  totalCount: number;
+}
 
 const MAX_FILE_NAME_CHARACTERS = 60;
 
@@ -13,6 +19,13 @@ const FILE_TYPES = {
 function buildBaseName(title: string): string {
   const characters = [...title.replace(/[^\p{L}\p{M}\p{N}-]+/gu, ' ').trim()];
   return characters.slice(0, MAX_FILE_NAME_CHARACTERS).join('').trim() || 'Pitchfolio';
+}
+
+/** Before the first download ends, an export would silently lack data. */
+export function assertDownloadComplete(context: ServiceContext): void {
+  if (!context.sync.getStatus().isRestored) {
+    throw new InputError('Your account is still downloading. You can export once it has finished.');
+  }
 }
 
 /** Writes a file named after `title`, and opens the share sheet for it. */

@@ -1,6 +1,6 @@
 import type {ContactDraft} from '../../model';
 import {setColumnMeaning} from './contactColumns';
-import {openContactsCsv, parseContactsCsv} from './contactsCsv';
+import {openContactsCsv, parseContactsCsv, setFirstRowAsHeader} from './contactsCsv';
 
 function parseFirstContact(text: string, regionCode = 'US'): ContactDraft {
   return parseContactsCsv(text, regionCode).contacts[0];
@@ -247,6 +247,15 @@ describe('columns', () => {
     expect(getMeanings('Name,Rep\nAna,alex@seller.example\nBen,alex@seller.example')).toEqual([
       'fullName',
       'unused',
+    ]);
+  });
+
+  it('takes an unrecognised first row as the header on request', () => {
+    const csv = openContactsCsv('Imię;Poczta\nAna;ana@example.com');
+
+    expect(setFirstRowAsHeader(csv, true).columns).toEqual([
+      {header: 'Imię', meaning: 'unused', sampleValues: ['Ana']},
+      {header: 'Poczta', meaning: 'email', sampleValues: ['ana@example.com']},
     ]);
   });
 

@@ -65,12 +65,37 @@ function createLabelledReader(
       });
 }
 
+function readFirstRows(table: CsvTable, maxCount: number): ParsedRow<string[]>[] {
+  return takeRows(
+    readTableRows(table, (cells, rowNumber) => ({rowNumber, value: cells})),
+    maxCount,
+  );
+}
+
+function suggestColumns(table: CsvTable): ContactColumn[] {
+  const sampleRows = partitionRows(readFirstRows(table, SAMPLE_ROW_COUNT)).values;
+  return suggestContactColumns(table.headers, sampleRows);
+}
+
 /** Reads only the first rows of `text`, to find its header and suggest each column's meaning. */
 export function openContactsCsv(text: string): ContactsCsv {
   const table = openCsvTable(text, countContactHeaders);
-  const rows = readTableRows(table, (cells, rowNumber) => ({rowNumber, value: cells}));
-  const sampleRows = partitionRows(takeRows(rows, SAMPLE_ROW_COUNT)).values;
-  return {table, columns: suggestContactColumns(table.headers, sampleRows)};
+  return {table, columns: suggestColumns(table)};
+}
+
+/** Treats the first row as the header or as data, for a file whose header was not recognised. */
+export function setFirstRowAsHeader(csv: ContactsCsv, isHeader: boolean): ContactsCsv {
+  let table = {...csv.table, headers: csv.columns.map(() => ''), headerRowNumber: 0};
+  const [firstRow] = readFirstRows(table, 1);
+  if (isHeader && firstRow && 'value' in firstRow) {
+    table = {...table, headers: firstRow.value, headerRowNumber: firstRow.rowNumber};
+  }
+
+  const columns = suggestColumns(table).map((column, index) => {
+    const {meaning} = csv.columns[index];
+    return meaning === 'unused' ? column : {...column, meaning};
+  });
+  return {table, columns};
 }
 
 export function readContactsCsv(
@@ -106,7 +131,7 @@ export function readContactsCsv(
 /** Parses all of `text` with the suggested columns. Throws an InputError when it has no header. */
 export function parseContactsCsv(text: string, regionCode: string): ParsedContacts {
   const csv = openContactsCsv(text);
-  if (csv.table.headerRowNumber === 0 && csv.columns.some(({meaning}) => meaning === 'unused')) {
+  if (!csv.table.isHeaderRecognised && csv.columns.some(({meaning}) => meaning === 'unused')) {
     throw new InputError(
       'This file has no header row. Add one that names its columns, such as Name, Company, Phone, Email.',
     );

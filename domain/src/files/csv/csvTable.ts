@@ -4,14 +4,16 @@ import {readCsvRows} from './csvRows';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_ROW_COUNT = 30;
+const MAX_COLUMN_COUNT = 2_000;
 
 export interface CsvTable {
   text: string;
   delimiter: string;
   /** One entry for each column. They are all empty when `headerRowNumber` is 0. */
   headers: string[];
-  /** 0 when no row was recognised as the header. */
+  /** 0 when the table has no header. */
   headerRowNumber: number;
+  isHeaderRecognised: boolean;
 }
 
 /**
@@ -35,12 +37,19 @@ export function openCsvTable(
     }
   }
 
+  if (best.cells.length > MAX_COLUMN_COUNT) {
+    throw new InputError(
+      `This file has more than ${MAX_COLUMN_COUNT.toLocaleString('en-US')} columns. Export it again with fewer.`,
+    );
+  }
+
   const hasHeader = best.knownCount > 0;
   return {
     text,
     delimiter: best.delimiter,
     headers: best.cells.map(cell => (hasHeader ? cell : '')),
     headerRowNumber: hasHeader ? best.rowNumber : 0,
+    isHeaderRecognised: hasHeader,
   };
 }
 
