@@ -1,6 +1,8 @@
 import {useMemo, useState, type ReactElement} from 'react';
 import {contactStrings, pickerStrings} from '../constants/strings/contacts';
 import {useContactSearch} from '../hooks/contacts/useContactCards';
+import {useProfile} from '../hooks/useProfile';
+import {Badge} from './Badge';
 import {Button} from './Button';
 import {CheckMark} from './Checkbox';
 import {ContactRow} from './ContactRow';
@@ -13,6 +15,8 @@ interface ContactMultiPickerSheetProps {
   isVisible: boolean;
   title: string;
   confirmLabel: string;
+  /** Offers only the members of this list. */
+  listId?: string;
   /** Shown as already added, and not selectable. */
   excludedIds?: string[];
   /** The parent closes the sheet, so that a failed or cancelled request keeps the selection. */
@@ -20,12 +24,14 @@ interface ContactMultiPickerSheetProps {
   onClose(): void;
 }
 
+/** Selects several of the user's own contacts. */
 export function ContactMultiPickerSheet(props: ContactMultiPickerSheetProps): ReactElement | null {
   return props.isVisible ? <ContactSelectionSheet {...props} /> : null;
 }
 
 function ContactSelectionSheet({
   confirmLabel,
+  listId,
   excludedIds,
   onConfirm,
   ...sheetProps
@@ -33,7 +39,8 @@ function ContactSelectionSheet({
   const [searchQuery, setSearchQuery] = useState('');
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const excludedIdSet = useMemo(() => new Set(excludedIds), [excludedIds]);
-  const contacts = useContactSearch(searchQuery);
+  const contacts = useContactSearch({listId, searchQuery});
+  const userId = useProfile().id;
 
   function toggleContact(contactId: string): void {
     setSelectedIds(ids =>
@@ -65,6 +72,7 @@ function ContactSelectionSheet({
         empty={<NoContactsState searchQuery={searchQuery} />}
         getKey={contact => contact.id}
         renderItem={contact => {
+          const isOwn = contact.ownerId === userId;
           const isExcluded = excludedIdSet.has(contact.id);
           const isChecked = isExcluded || selectedIds.includes(contact.id);
           return (
@@ -72,8 +80,10 @@ function ContactSelectionSheet({
               contact={contact}
               role="checkbox"
               isChecked={isChecked}
-              isDisabled={isExcluded}
-              trailing={<CheckMark isChecked={isChecked} />}
+              isDisabled={isExcluded || !isOwn}
+              trailing={
+                isOwn ? <CheckMark isChecked={isChecked} /> : <Badge label={pickerStrings.notOwn} />
+              }
               onPress={() => toggleContact(contact.id)}
             />
           );

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {View, type StyleProp, type ViewStyle} from 'react-native';
 import {fonts, radius, spacing} from '../constants/theme';
 import {createThemedStyles} from '../hooks/useTheme';
+import {formatCappedCount} from '../utils/formatCappedCount';
 import {Text} from './Text';
 
 const MAX_DISPLAYED_COUNT = 99;
@@ -20,7 +21,7 @@ export function CountBadge({count, style}: CountBadgeProps): ReactElement | null
   return (
     <View style={[styles.badge, style]}>
       <Text variant="tabLabel" color="onAccent" maxFontSizeMultiplier={1.3} style={styles.count}>
-        {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
+        {formatCappedCount(count, MAX_DISPLAYED_COUNT)}
       </Text>
     </View>
   );

@@ -1,5 +1,14 @@
 import {NavigationContext, NavigationRouteContext} from '@react-navigation/native';
-import {useContext, useEffect, useId, useLayoutEffect, useRef, type ReactNode} from 'react';
+import {
+  useCallback,
+  useContext,
+  useEffect,
+  useId,
+  useLayoutEffect,
+  useRef,
+  useSyncExternalStore,
+  type ReactNode,
+} from 'react';
 import {BackHandler, Keyboard, Platform, Pressable, StyleSheet} from 'react-native';
 import {commonStrings} from '../constants/strings/common';
 import {useTheme} from '../hooks/useTheme';
@@ -11,19 +20,41 @@ interface OverlayProps {
   onDismiss(): void;
 }
 
+/** Like useIsFocused, but returns true outside a screen instead of throwing. */
+function useIsScreenFocused(): boolean {
+  const navigation = useContext(NavigationContext);
+  const subscribe = useCallback(
+    (listener: () => void) => {
+      const unsubscribeFromFocus = navigation?.addListener('focus', listener);
+      const unsubscribeFromBlur = navigation?.addListener('blur', listener);
+      return () => {
+        unsubscribeFromFocus?.();
+        unsubscribeFromBlur?.();
+      };
+    },
+    [navigation],
+  );
+  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
+}
+
 /**
- * While mounted, renders a scrim and `children` in the nearest OverlayHost. `children` sees the
- * contexts above that host and the navigation and route of the screen that opened it.
+ * Renders a scrim and `children` in the nearest OverlayHost while its screen is focused.
+ * `children` sees the contexts above that host, and that screen's navigation and route.
  */
 export function Overlay({children, onDismiss}: OverlayProps): null {
   const id = useId();
   const {colors} = useTheme();
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
+  const isActive = useIsScreenFocused();
   const setLayer = useContext(OverlayContext);
   const onDismissRef = useRef(onDismiss);
   if (!setLayer) {
     throw new Error('Overlay must be rendered inside an OverlayHost');
+  }
+
+  function handleScrimPress(): void {
+    onDismiss();
   }
 
   useLayoutEffect(() => {
@@ -33,25 +64,25 @@ export function Overlay({children, onDismiss}: OverlayProps): null {
 
   useLayoutEffect(() => {
     onDismissRef.current = onDismiss;
-    setLayer(
-      id,
+    const content = (
       <NavigationContext value={navigation}>
         <NavigationRouteContext value={route}>
           <Pressable
             role="button"
             aria-label={commonStrings.close}
-            onPress={() => onDismiss()}
+            onPress={handleScrimPress}
             style={[StyleSheet.absoluteFill, {backgroundColor: colors.scrim}]}
           />
           {children}
         </NavigationRouteContext>
-      </NavigationContext>,
+      </NavigationContext>
     );
+    setLayer(id, {content, isActive});
   });
 
   // BackHandler calls the newest listener first, so subscribing once keeps the top overlay first.
   useEffect(() => {
-    if (Platform.OS !== 'android') {
+    if (Platform.OS !== 'android' || !isActive) {
       return undefined;
     }
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -59,7 +90,7 @@ export function Overlay({children, onDismiss}: OverlayProps): null {
       return true;
     });
     return () => subscription.remove();
-  }, []);
+  }, [isActive]);
 
   return null;
 }

@@ -1,8 +1,14 @@
 import {createContext, useCallback, useState, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-/** Adds or replaces the layer `id`; a null `content` removes it. */
-type SetLayer = (id: string, content: ReactElement | null) => void;
+interface Layer {
+  content: ReactElement;
+  /** An inactive layer keeps its state, but is neither drawn nor touchable. */
+  isActive: boolean;
+}
+
+/** Adds or replaces the layer `id`; a null `layer` removes it. */
+type SetLayer = (id: string, layer: Layer | null) => void;
 
 export const OverlayContext = createContext<SetLayer | null>(null);
 
@@ -11,13 +17,14 @@ export const OverlayContext = createContext<SetLayer | null>(null);
  * views because iOS cannot present sibling Modals, and a Modal would cover toasts.
  */
 export function OverlayHost({children}: {children: ReactNode}): ReactElement {
-  const [layers, setLayers] = useState<ReadonlyMap<string, ReactElement>>(new Map());
+  const [layers, setLayers] = useState<ReadonlyMap<string, Layer>>(new Map());
+  const topLayer = [...layers.values()].filter(layer => layer.isActive).at(-1);
 
-  const setLayer = useCallback<SetLayer>((id, content) => {
+  const setLayer = useCallback<SetLayer>((id, layer) => {
     setLayers(previousLayers => {
       const nextLayers = new Map(previousLayers);
-      if (content) {
-        nextLayers.set(id, content);
+      if (layer) {
+        nextLayers.set(id, layer);
       } else {
         nextLayers.delete(id);
       }
@@ -29,16 +36,16 @@ export function OverlayHost({children}: {children: ReactNode}): ReactElement {
   return (
     <OverlayContext value={setLayer}>
       <View style={styles.fill}>
-        <View collapsable={false} aria-hidden={layers.size > 0} style={styles.fill}>
+        <View collapsable={false} aria-hidden={topLayer !== undefined} style={styles.fill}>
           {children}
         </View>
-        {[...layers].map(([id, content], index) => (
+        {[...layers].map(([id, layer]) => (
           <View
             key={id}
             collapsable={false}
-            aria-hidden={index < layers.size - 1}
-            style={StyleSheet.absoluteFill}>
-            {content}
+            aria-hidden={layer !== topLayer}
+            style={[StyleSheet.absoluteFill, !layer.isActive && styles.inactive]}>
+            {layer.content}
           </View>
         ))}
       </View>
@@ -48,4 +55,5 @@ export function OverlayHost({children}: {children: ReactNode}): ReactElement {
 
 const styles = StyleSheet.create({
   fill: {flex: 1, overflow: 'hidden'},
+  inactive: {opacity: 0, pointerEvents: 'none'},
 });

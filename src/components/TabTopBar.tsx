@@ -1,7 +1,9 @@
-import {DrawerActions, useNavigation} from '@react-navigation/native';
+import {DrawerActions, useNavigation, useRoute} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {navigationStrings} from '../constants/strings/navigation';
+import {useUnreadReminderCount} from '../hooks/reminders/useUnreadReminderCount';
 import type {IconAction} from './IconButton';
+import {SyncAlertStrip} from './SyncAlertStrip';
 import {TopBar} from './TopBar';
 
 interface TabTopBarProps {
@@ -13,7 +15,9 @@ interface TabTopBarProps {
 /** The top bar of a tab: the side-menu button and the Notifications bell. */
 export function TabTopBar({title, actions = []}: TabTopBarProps): ReactElement {
   const navigation = useNavigation();
-  const unreadCount = 0;
+  const unreadCount = useUnreadReminderCount();
+  // The Dashboard shows the sync status in its own strip.
+  const isDashboard = useRoute().name === 'Dashboard';
   const menuAction: IconAction = {
     icon: 'menu',
     label: navigationStrings.openMenu,
@@ -26,6 +30,13 @@ export function TabTopBar({title, actions = []}: TabTopBarProps): ReactElement {
     onPress: () => navigation.navigate('Notifications'),
   };
   return (
-    <TopBar title={title} leadingAction={menuAction} actions={[...actions, notificationsAction]} />
+    <>
+      <TopBar
+        title={title}
+        leadingAction={menuAction}
+        actions={[...actions, notificationsAction]}
+      />
+      {!isDashboard && <SyncAlertStrip />}
+    </>
   );
 }

@@ -6,7 +6,11 @@ import {
 import type {ReactElement} from 'react';
 import {OverlayHost} from '../components/OverlayHost';
 import {navigationStrings} from '../constants/strings/navigation';
+import {useDeviceContactUpdates} from '../hooks/deviceContacts/useDeviceContacts';
 import {SignInLinkPrompt} from '../screens/auth/SignInLinkPrompt';
+import {ReminderPressListener} from '../screens/notifications/ReminderPressListener';
+import {ShareOutcomeToasts} from '../screens/sharing/ShareOutcomeToasts';
+import {AfterCallPrompt} from '../screens/tasks/AfterCallPrompt';
 import {accountScreens} from './routes/account';
 import {companyScreens} from './routes/company';
 import {contactScreens} from './routes/contact';
@@ -56,12 +60,16 @@ function StackNavigator(): ReactElement {
 
 /** The signed-in shell. It has its own OverlayHost so that sheets see the account's contexts. */
 export function MainNavigator(): ReactElement {
+  useDeviceContactUpdates();
   return (
     <OverlayHost>
       <Drawer.Navigator drawerContent={renderSideMenu} screenOptions={DRAWER_OPTIONS}>
         <Drawer.Screen name="Main" component={StackNavigator} />
       </Drawer.Navigator>
       <SignInLinkPrompt />
+      <ReminderPressListener />
+      <ShareOutcomeToasts />
+      <AfterCallPrompt />
     </OverlayHost>
   );
 }

@@ -8,6 +8,8 @@ import {commonStrings} from '../constants/strings/common';
 import {navigationStrings} from '../constants/strings/navigation';
 import {radius, sizes, spacing} from '../constants/theme';
 import {useSignOut} from '../hooks/auth/useSignOut';
+import {usePossibleDuplicateCount} from '../hooks/duplicates/usePossibleDuplicateCount';
+import {useUnreadReminderCount} from '../hooks/reminders/useUnreadReminderCount';
 import {useProfile} from '../hooks/useProfile';
 import {createThemedStyles} from '../hooks/useTheme';
 import {joinParts} from '../utils/formatText';
@@ -21,8 +23,8 @@ interface MenuEntry {
 }
 
 function useMenuEntries(): MenuEntry[] {
-  const unreadCount = 0;
-  const duplicateCount = 0;
+  const unreadCount = useUnreadReminderCount();
+  const duplicateCount = usePossibleDuplicateCount();
   return [
     {route: 'Profile', icon: 'account-outline', label: navigationStrings.profile},
     {route: 'ShareVcard', icon: 'card-account-mail-outline', label: navigationStrings.shareVcard},
@@ -132,7 +134,7 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: radius.card,
     backgroundColor: colors.topBarHighlight,
   },
-  syncStatus: {alignItems: 'flex-start', marginTop: 6},
+  syncStatus: {alignItems: 'flex-start', marginTop: -spacing.xs, marginBottom: -spacing.md},
   entries: {flexGrow: 1},
   entry: {minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: 14},
   entryLabel: {flex: 1, fontSize: 16},

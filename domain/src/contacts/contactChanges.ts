@@ -1,7 +1,6 @@
 import type {ContactDetails, ContactDraft} from '../model';
 import {applyPatch, createPatch} from '../model/documentPatch';
 import {formatDetailLabel} from './detailLabels';
-import {formatPhoneNumber} from './phoneNumber';
 
 const TEXT_FIELD_NAMES = [
   ['firstName', 'First name'],
@@ -65,11 +64,11 @@ function describeValues(
   };
 }
 
-function listPhones(contact: ContactDraft, regionCode?: string): string[] {
-  return contact.phones.map(phone => {
-    const number = regionCode ? formatPhoneNumber(phone, regionCode) : phone.rawText;
-    return `${number} (${formatDetailLabel(phone.label)})`;
-  });
+function listPhones(contact: ContactDraft): string[] {
+  return contact.phones.map(
+    phone =>
+      `${phone.rawText} (${formatDetailLabel(phone.label)}${phone.e164 ? '' : ', not valid'})`,
+  );
 }
 
 function listEmails(contact: ContactDraft): string[] {
@@ -85,20 +84,16 @@ function summarizeChanges([firstChange, ...otherChanges]: FieldChange[]): string
   return names.length > 0 ? `${names.join(', ')} and ${lastName} changed` : `${lastName} changed`;
 }
 
-/**
- * Returns the text of an `update` history item, or null when no value differs.
- * Numbers are formatted for `regionCode`, and appear as typed without it.
- */
+/** Returns the text of an `update` history item, or null when no value differs. */
 export function describeContactChanges(
   before: ContactDraft,
   after: ContactDraft,
-  regionCode?: string,
 ): {summary: string; detail: string} | null {
   const changes = [
     ...TEXT_FIELD_NAMES.map(([field, name]) =>
       describeValues(name, [before[field] ?? null], [after[field] ?? null]),
     ),
-    describeValues('Phone', listPhones(before, regionCode), listPhones(after, regionCode)),
+    describeValues('Phone', listPhones(before), listPhones(after)),
     describeValues('Email', listEmails(before), listEmails(after)),
     describeValues(
       '“Do not contact”',

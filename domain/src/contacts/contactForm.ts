@@ -34,7 +34,7 @@ function hasIdentifyingValue(values: ContactFormValues): boolean {
 /** Accepts invalid numbers and addresses, which are stored and flagged. */
 export const contactFormSchema = contactFieldsSchema.refine(hasIdentifyingValue, {
   path: ['firstName'],
-  error: 'Enter a name, a company, a phone number or an email address.',
+  error: 'Enter a name, company, phone or email.',
 });
 
 export const EMPTY_CONTACT_DETAILS: ContactDetails = {
@@ -65,7 +65,7 @@ export function buildContactFormValues(details: ContactDetails): ContactFormValu
 
 /**
  * Converts form `values` to contact details. A value that the user left as it was in `original`
- * is neither trimmed nor parsed again, so a change of `regionCode` cannot alter a stored number.
+ * is kept as stored, so a change of `regionCode` cannot alter a valid number.
  */
 export function parseContactForm(
   values: ContactFormValues,
@@ -82,7 +82,7 @@ export function parseContactForm(
 
   function parsePhone({label, rawText}: ContactFormValues['phones'][number]): ContactPhone {
     const originalPhone = original.phones.find(phone => phone.rawText.trim() === rawText.trim());
-    return originalPhone
+    return originalPhone?.e164
       ? {...originalPhone, label}
       : buildContactPhone(label, rawText, regionCode);
   }

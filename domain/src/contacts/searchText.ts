@@ -2,8 +2,6 @@ import type {ContactDraft} from '../model';
 import {foldText, getSearchTerms} from '../text';
 
 const PHONE_TERM_PATTERN = /^[\d+().\-/]+$/;
-// A query this short, such as "0132", is the end of a number, so its zero is significant.
-const MAX_SUBSCRIBER_GROUP_LENGTH = 4;
 
 /** Returns the folded text that contact search looks in. Each number appears as digits only. */
 export function buildContactSearchText(contact: ContactDraft): string {
@@ -29,14 +27,13 @@ export function buildContactSearchText(contact: ContactDraft): string {
 export function getContactSearchTerms(query: string): string[] {
   const terms = getSearchTerms(query);
   const firstPhoneTermIndex = terms.findIndex(term => PHONE_TERM_PATTERN.test(term));
-  const hasPrefix = removeNonDigits(query).length > MAX_SUBSCRIBER_GROUP_LENGTH;
   return terms
     .map((term, index) => {
       if (!PHONE_TERM_PATTERN.test(term)) {
         return term;
       }
       const digits = removeNonDigits(term);
-      return hasPrefix && index === firstPhoneTermIndex ? digits.replace(/^00?/, '') : digits;
+      return index === firstPhoneTermIndex ? digits.replace(/^00?/, '') : digits;
     })
     .filter(Boolean);
 }

@@ -24,6 +24,7 @@ export const contactStrings = {
 
 export const pickerStrings = {
   recentSection: 'Recent',
+  notOwn: "A colleague's",
   otherSection: 'Everyone else',
   emptyMessage: 'Add or import contacts on the Contacts tab, then choose them here.',
   formatIndustrySection: (industry: string): string => `In ${industry}`,

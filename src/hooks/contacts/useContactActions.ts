@@ -6,6 +6,7 @@ import {type Interaction, startInteraction} from '../../services/contacts/startI
 import type {ServiceContext} from '../../services/context';
 import {requestConfirmation} from '../../store/confirmations';
 import {clearLastCall, setLastCall} from '../../store/lastCall';
+import {confirmBouncedAddress} from '../sharing/confirmBouncedAddress';
 import {useServiceMutation} from '../useServiceMutation';
 
 export type {Interaction};
@@ -33,11 +34,7 @@ async function confirmInteraction({contact, interaction}: InteractionRequest): P
     });
   }
   if (interaction.type === 'email' && interaction.email.bounced) {
-    return requestConfirmation({
-      title: interactionStrings.bouncedTitle,
-      message: interactionStrings.formatBouncedMessage(interaction.email.address),
-      confirmLabel: interactionStrings.bouncedConfirmLabel,
-    });
+    return confirmBouncedAddress(interaction.email.address);
   }
   return true;
 }

@@ -17,16 +17,18 @@ import {useDatabasePages, useDatabaseQuery} from '../useDatabaseQuery';
 
 export type {ContactCardData, ContactChoice};
 
+interface ListFilter {
+  listId?: string;
+  searchQuery: string;
+}
+
 const CARD_TABLES = ['contacts', 'followUps', 'emailScores'];
 
 function buildScope(context: ServiceContext): ContactListScope {
   return {userId: context.userId, now: context.adapters.clock.getTime()};
 }
 
-export function useContactCards(filter: {
-  listId?: string;
-  searchQuery: string;
-}): UseInfiniteQueryResult<ContactCardData[]> {
+export function useContactCards(filter: ListFilter): UseInfiniteQueryResult<ContactCardData[]> {
   return useDatabasePages<ContactCardData, ContactCursor>({
     key: ['contactCards', filter],
     tables: filter.listId ? CONTACT_LIST_TABLES : CARD_TABLES,
@@ -45,13 +47,13 @@ export function useContactCard(contactId: string): UseQueryResult<ContactCardDat
   });
 }
 
-export function useContactSearch(searchQuery: string): UseInfiniteQueryResult<Contact[]> {
+export function useContactSearch(filter: ListFilter): UseInfiniteQueryResult<Contact[]> {
   return useDatabasePages<Contact, ContactCursor>({
-    key: ['contactSearch', searchQuery],
-    tables: ['contacts'],
+    key: ['contactSearch', filter],
+    tables: filter.listId ? CONTACT_LIST_TABLES : ['contacts'],
     isPreviousDataKept: true,
     read: (context, cursor) =>
-      readContactPage(context.database, {...buildScope(context), searchQuery}, cursor),
+      readContactPage(context.database, {...buildScope(context), ...filter}, cursor),
   });
 }
 

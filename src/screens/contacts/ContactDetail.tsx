@@ -12,7 +12,12 @@ import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {useProfile} from '../../hooks/useProfile';
 import {requestConfirmation} from '../../store/confirmations';
 import {showToast} from '../../store/toasts';
+import {ContactAssignmentSwitch} from '../company/ContactAssignmentSwitch';
 import {ContactListsField} from '../lists/ContactListsField';
+import {ContactHistoryTab} from '../recents/ContactHistoryTab';
+import {ContactActionsTab} from '../tasks/ContactActionsTab';
+import {ContactFollowUpsTab} from '../tasks/ContactFollowUpsTab';
+import {ContactNotesTab} from '../tasks/ContactNotesTab';
 import {CompanyContactDetails} from './CompanyContactDetails';
 import {ContactFields} from './ContactFields';
 import {ContactMoreSheet} from './ContactMoreSheet';
@@ -108,10 +113,15 @@ export function ContactDetail({card, tab, onTabChange}: ContactDetailProps): Rea
       {isEditing && (
         <>
           <ContactFields form={form} />
+          <ContactAssignmentSwitch contact={contact} />
           <ContactListsField contactId={contact.id} />
         </>
       )}
       {tab === 'details' && !isOwn && <CompanyContactDetails contact={contact} />}
+      {tab === 'history' && <ContactHistoryTab contactId={contact.id} />}
+      {tab === 'notes' && <ContactNotesTab contactId={contact.id} />}
+      {tab === 'actions' && <ContactActionsTab contactId={contact.id} />}
+      {tab === 'followUps' && <ContactFollowUpsTab contactId={contact.id} />}
       {isMoreVisible && (
         <ContactMoreSheet
           card={card}

@@ -3,7 +3,6 @@ import {useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {
   ActionSheet,
-  Button,
   EmptyState,
   Screen,
   SearchStrip,
@@ -14,6 +13,8 @@ import {contactStrings} from '../../constants/strings/contacts';
 import {spacing} from '../../constants/theme';
 import {useListContactCount, useListName} from '../../hooks/lists/useLists';
 import {formatNumber, joinParts} from '../../utils/formatText';
+import {DeviceContactsBanner} from '../deviceImport/DeviceContactsBanner';
+import {ExportContactsSheet} from '../files/ExportContactsSheet';
 import {ListFilterSheet} from '../lists/ListFilterSheet';
 import {ContactCardList} from './ContactCardList';
 import {ContactsToolbar} from './ContactsToolbar';
@@ -68,6 +69,7 @@ export function ContactsScreen(): ReactElement {
         header={
           <View style={styles.header}>
             <ContactsToolbar onShowFileActions={() => setOpenSheet('files')} />
+            <DeviceContactsBanner />
           </View>
         }
         empty={
@@ -121,6 +123,11 @@ export function ContactsScreen(): ReactElement {
             onPress: () => setOpenSheet('export'),
           },
         ]}
+        onClose={closeSheet}
+      />
+      <ExportContactsSheet
+        isVisible={openSheet === 'export'}
+        listId={listId}
         onClose={closeSheet}
       />
     </Screen>
