@@ -1,7 +1,8 @@
+import {ListDetailScreen} from '../../screens/lists/ListDetailScreen';
 import {Stack} from '../stack';
 
 export type ListRoutes = {
   ListDetail: {listId: string};
 };
 
-export const listScreens = <Stack.Group>{null}</Stack.Group>;
+export const listScreens = <Stack.Screen name="ListDetail" component={ListDetailScreen} />;
