@@ -32,13 +32,15 @@ export async function updateContactSharing(
   onProgress?: (updatedCount: number) => void,
 ): Promise<void> {
   // During the first download, a contact can be stored before the list that assigns it.
-  if (!context.sync.getStatus().isRestored) {
+  if (!context.sync.getStatus().isRestored || !(await hasPendingSharingChecks(context.database))) {
     return;
   }
   let updatedCount = 0;
-  while (await hasPendingSharingChecks(context.database)) {
-    updatedCount += await runAssignmentTransaction(context, updateNextChunk);
+  let chunkSize: number;
+  do {
+    chunkSize = await runAssignmentTransaction(context, updateNextChunk);
+    updatedCount += chunkSize;
     onProgress?.(updatedCount);
     await yieldToEventLoop();
-  }
+  } while (chunkSize === WRITE_CHUNK_SIZE);
 }

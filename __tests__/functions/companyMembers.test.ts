@@ -1,0 +1,210 @@
+import {addDoc, collection} from 'firebase/firestore';
+import {buildDocument} from '../rules/support/documents';
+import {registerCleanup} from '../support/cleanup';
+import {createTestCompany, type TestCompany} from '../support/company';
+import {
+  createTestAccount,
+  readServerDocument,
+  readServerDocuments,
+  type TestAccount,
+  writeServerDocument,
+} from '../support/server';
+import {connectFirebase, disconnectFirebase} from '../support/testClient';
+import {waitUntil} from '../support/waitUntil';
+import {callAs, readMember, readMembership, storeDocuments} from './support/companyCalls';
+
+const NO_MEMBERSHIP = {companyId: null, role: null};
+const WITHDRAWN = {sharedWithCompany: false, companyId: null};
+
+let company: TestCompany;
+let admin: TestAccount;
+
+beforeEach(async () => {
+  company = await createTestCompany();
+  admin = await company.addMember('admin');
+});
+
+function getAssignment() {
+  return {sharedWithCompany: true, companyId: company.id};
+}
+
+async function publishPlaybook(owner: TestAccount) {
+  const [playbookId] = await storeDocuments('playbooks', owner, {
+    companyId: company.id,
+    audience: 'all',
+  });
+  const [itemId] = await storeDocuments('playbookItems', owner, {playbookId});
+  return {playbookId, itemId};
+}
+
+async function readOwnerIds({playbookId, itemId}: {playbookId: string; itemId: string}) {
+  const documents = [
+    await readServerDocument('playbooks', playbookId),
+    await readServerDocument('playbookItems', itemId),
+  ];
+  return documents.map(document => document?.ownerId);
+}
+
+async function countAssignedContacts(owner: TestAccount) {
+  const contacts = await readServerDocuments('contacts', owner.userId);
+  return contacts.filter(contact => contact.sharedWithCompany || contact.companyId).length;
+}
+
+describe.each(['changeMemberRole', 'removeMember'] as const)('%s', name => {
+  it('refuses a caller who is not an admin', async () => {
+    const employee = await company.addMember('employee');
+
+    expect(await callAs(employee, name, {memberId: employee.userId, role: 'admin'})).toBe(
+      'notAdmin',
+    );
+  });
+
+  it("refuses another company's admin", async () => {
+    const employee = await company.addMember('employee');
+    const otherAdmin = await (await createTestCompany('Northfield')).addMember('admin');
+
+    expect(await callAs(otherAdmin, name, {memberId: employee.userId, role: 'partner'})).toBe(
+      'memberNotFound',
+    );
+  });
+
+  it('refuses a memberId that is a path', async () => {
+    expect(await callAs(admin, name, {memberId: 'a/b/c', role: 'partner'})).toBe(
+      'functions/invalid-argument',
+    );
+  });
+});
+
+describe.each(['changeMemberRole', 'removeMember', 'leaveCompany'] as const)(
+  '%s of an admin',
+  name => {
+    it('is refused for the last admin of a company with other members', async () => {
+      await company.addMember('employee');
+
+      expect(await callAs(admin, name, {memberId: admin.userId, role: 'employee'})).toBe(
+        'lastAdmin',
+      );
+      expect(await readMembership(admin)).toEqual({companyId: company.id, role: 'admin'});
+    });
+
+    it('passes their company playbooks, and no personal one, to another admin', async () => {
+      const successor = await company.addMember('admin');
+      const companyPlaybook = await publishPlaybook(admin);
+      const [personalPlaybookId] = await storeDocuments('playbooks', admin, {});
+
+      await callAs(admin, name, {memberId: admin.userId, role: 'employee'});
+
+      expect(await readOwnerIds(companyPlaybook)).toEqual([successor.userId, successor.userId]);
+      expect(await readServerDocument('playbooks', personalPlaybookId)).toMatchObject({
+        ownerId: admin.userId,
+      });
+    });
+  },
+);
+
+describe('changeMemberRole', () => {
+  it('changes the user and member documents', async () => {
+    const member = await company.addMember('employee');
+
+    await callAs(admin, 'changeMemberRole', {memberId: member.userId, role: 'partner'});
+
+    expect(await readMembership(member)).toEqual({companyId: company.id, role: 'partner'});
+    expect(await readMember(company.id, member)).toMatchObject({role: 'partner'});
+  });
+
+  it('leaves one admin when two demote each other concurrently', async () => {
+    const secondAdmin = await company.addMember('admin');
+
+    const results = await Promise.all([
+      callAs(admin, 'changeMemberRole', {memberId: secondAdmin.userId, role: 'employee'}),
+      callAs(secondAdmin, 'changeMemberRole', {memberId: admin.userId, role: 'employee'}),
+    ]);
+
+    expect(results.sort()).toEqual(['notAdmin', 'ok']);
+  });
+});
+
+describe.each(['leaveCompany', 'removeMember'] as const)('%s of an employee', name => {
+  it("ends the membership and withdraws that member's contacts and lists only", async () => {
+    const member = await company.addMember('employee');
+    const [contactId] = await storeDocuments('contacts', member, {
+      ...getAssignment(),
+      isDirectlyAssigned: true,
+    });
+    const [listId] = await storeDocuments('lists', member, getAssignment());
+    await storeDocuments('contacts', admin, getAssignment());
+
+    await callAs(name === 'leaveCompany' ? member : admin, name, {memberId: member.userId});
+
+    expect(await readMembership(member)).toEqual(NO_MEMBERSHIP);
+    expect(await readMember(company.id, member)).toBeUndefined();
+    expect(await readServerDocument('contacts', contactId)).toMatchObject({
+      ...WITHDRAWN,
+      isDirectlyAssigned: false,
+    });
+    expect(await readServerDocument('lists', listId)).toMatchObject(WITHDRAWN);
+    expect(await countAssignedContacts(admin)).toBe(1);
+  });
+});
+
+describe('removeMember', () => {
+  it('removes a member whose profile is malformed', async () => {
+    const member = await company.addMember('partner');
+    await writeServerDocument('users', member.userId, {phones: [42]});
+
+    expect(await callAs(admin, 'removeMember', {memberId: member.userId})).toBe('ok');
+  });
+});
+
+describe('leaveCompany', () => {
+  it('deletes a company with its only member, who keeps its playbooks', async () => {
+    const {playbookId} = await publishPlaybook(admin);
+
+    await callAs(admin, 'leaveCompany');
+
+    expect(await readServerDocument('companies', company.id)).toBeUndefined();
+    expect(await readServerDocument('playbooks', playbookId)).toMatchObject({
+      ownerId: admin.userId,
+      audience: 'personal',
+      companyId: null,
+    });
+  });
+
+  it('succeeds for a user without a company, so that it can be repeated', async () => {
+    expect(await callAs(await createTestAccount(), 'leaveCompany')).toBe('ok');
+  });
+
+  it('leaves nothing assigned by uploads that race it', async () => {
+    const member = await company.addMember('employee');
+    const firebase = await connectFirebase(member);
+    registerCleanup(() => disconnectFirebase(firebase));
+    async function uploadAssignedContact() {
+      const contact = buildDocument('contacts', member.userId, getAssignment());
+      const [upload] = await Promise.allSettled([
+        addDoc(collection(firebase.firestore, 'contacts'), contact),
+      ]);
+      return upload.status;
+    }
+    expect(await uploadAssignedContact()).toBe('fulfilled');
+
+    await Promise.all([
+      callAs(member, 'leaveCompany'),
+      waitUntil(async () => (await uploadAssignedContact()) === 'rejected'),
+    ]);
+
+    expect(await countAssignedContacts(member)).toBe(0);
+  });
+
+  it('withdraws more contacts than one transaction holds', async () => {
+    const member = await company.addMember('employee');
+    await storeDocuments('contacts', member, getAssignment(), 401);
+
+    await callAs(member, 'leaveCompany');
+
+    await waitUntil(async () => !(await readServerDocument('companyDepartures', member.userId)));
+    expect(await countAssignedContacts(member)).toBe(0);
+    expect(await readServerDocument('companies', company.id)).toMatchObject({
+      departingMemberIds: [],
+    });
+  });
+});
