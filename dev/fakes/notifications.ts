@@ -23,6 +23,8 @@ export interface FakeNotificationsAdapter extends NotificationsAdapter {
   setPermission(permission: NotificationPermission): void;
   /** Sets the user's answer to the system prompt. The default is `granted`. */
   setPromptResult(permission: NotificationPermission): void;
+  /** It starts as true, and opening its settings grants it. */
+  setExactAlarmPermission(hasPermission: boolean): void;
 }
 
 export function createFakeNotificationsAdapter(clock: FakeClock): FakeNotificationsAdapter {
@@ -31,6 +33,7 @@ export function createFakeNotificationsAdapter(clock: FakeClock): FakeNotificati
   const presses = createBufferedEmitter<ReminderPress>();
   let permission: NotificationPermission = 'undetermined';
   let promptResult: NotificationPermission = 'granted';
+  let hasExactAlarmPermission = true;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function getScheduledNotifications(): ScheduledNotification[] {
@@ -69,6 +72,10 @@ export function createFakeNotificationsAdapter(clock: FakeClock): FakeNotificati
       }
       return permission;
     },
+    hasExactAlarmPermission: async () => hasExactAlarmPermission,
+    async openExactAlarmSettings() {
+      hasExactAlarmPermission = true;
+    },
     async scheduleNotification(notification, fireAt) {
       scheduledById.set(notification.id, {...notification, fireAt});
       fireDueNotifications();
@@ -101,6 +108,9 @@ export function createFakeNotificationsAdapter(clock: FakeClock): FakeNotificati
     },
     setPromptResult(nextPromptResult) {
       promptResult = nextPromptResult;
+    },
+    setExactAlarmPermission(hasPermission) {
+      hasExactAlarmPermission = hasPermission;
     },
   };
 }

@@ -14,6 +14,9 @@ export type ReminderPress = Pick<ReminderNotification, 'id' | 'contactId'>;
 export interface NotificationsAdapter {
   getPermission(): Promise<NotificationPermission>;
   requestPermission(): Promise<NotificationPermission>;
+  /** False on Android without "Alarms & reminders", when a notification can be an hour late. */
+  hasExactAlarmPermission(): Promise<boolean>;
+  openExactAlarmSettings(): Promise<void>;
   /** Replaces a scheduled notification that has the same id. */
   scheduleNotification(notification: ReminderNotification, fireAt: number): Promise<void>;
   /** Shows `notification` now, in place of a scheduled or displayed one with the same id. */
