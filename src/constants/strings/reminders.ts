@@ -16,6 +16,8 @@ export const reminderStrings = {
       'Notifications are off, so reminders appear only on the Dashboard and in Notifications.',
     undetermined: 'Allow notifications to be reminded while the app is closed.',
   },
+  lateWarning: 'While the app is closed, reminders can arrive up to an hour late.',
+  allowExactAlarms: 'Allow alarms and reminders',
   on: 'On',
   off: 'Off',
   openSettings: 'Turn on in settings',

@@ -4,6 +4,7 @@ import {formatCount} from '../../utils/formatText';
 /** Text that actions and follow-ups have in common. */
 export const taskStrings = {
   dueLabel: 'Due',
+  dueSections: {overdue: 'Overdue', today: 'Today', upcoming: 'Upcoming'},
   dueNow: 'Due now',
   formatMinutesLate: (count: number): string => `${count} min late`,
   formatHoursLate: (count: number): string => `${formatCount(count, 'hour')} late`,
@@ -30,7 +31,6 @@ export const taskStrings = {
 
 export const followUpStrings = {
   title: 'Follow-ups',
-  singular: 'Follow-up',
   formatTitle: (name: string): string => `Follow up with ${name}`,
   add: 'Set follow-up',
   newTitle: 'New follow-up',
@@ -41,7 +41,7 @@ export const followUpStrings = {
   openSection: 'Next follow-up',
   closedSection: 'Past follow-ups',
   formatReplacementWarning: (dueTime: string): string =>
-    `This resets the follow-up that is already set (${dueTime}).`,
+    `This resets the current follow-up (${dueTime}).`,
   formatScheduled: (dueTime: string): string => `Follow-up: ${dueTime}`,
   formatSaved: (dueTime: string): string => `Follow-up set: ${dueTime}.`,
   formatReassignedWithReset: (name: string): string =>
@@ -54,13 +54,14 @@ export const followUpStrings = {
   formatScheduledSummary: (dueDate: string): string => `Follow-up set for ${dueDate}`,
   completedSummary: 'Follow-up done',
   emptyTitle: 'No follow-ups set',
-  emptyMessage: "We'll remind you when it's time to get back in touch.",
+  emptyMessage: "We'll remind you to get back in touch.",
 };
 
 export const actionStrings = {
   title: 'Open actions',
   add: 'Add action',
   newTitle: 'New action',
+  edit: 'Edit',
   editTitle: 'Edit action',
   directionLabel: 'Who does it?',
   directions: {taken: 'I owe them', given: 'They owe me'},
@@ -68,8 +69,12 @@ export const actionStrings = {
     taken: "You're reminded when it's due.",
     given: "You're reminded when it's due. Nothing is sent to them.",
   },
-  formatDirection: (direction: Action['direction'], name: string): string =>
-    direction === 'taken' ? `You owe ${name}` : `${name} owes you`,
+  formatDirection({direction, state}: Action, name: string): string {
+    if (direction === 'taken') {
+      return state === 'open' ? `You owe ${name}` : `You owed ${name}`;
+    }
+    return state === 'open' ? `${name} owes you` : `${name} owed you`;
+  },
   contactLabel: 'Contact',
   contactPlaceholder: 'Choose a contact',
   pickCoWorker: 'Choose a co-worker',
@@ -87,5 +92,5 @@ export const actionStrings = {
   missingMessage: 'It has been completed, cancelled or deleted.',
   summaryPrefixes: {taken: 'You owe', given: 'Owes you'},
   emptyTitle: 'No open actions',
-  emptyMessage: 'Keep track of what you owe people and what they owe you.',
+  emptyMessage: 'Track what you owe and are owed.',
 };

@@ -7,24 +7,36 @@ import {useServiceMutation} from '../useServiceMutation';
 interface NotificationPermissionState {
   /** Undefined until it has been read. */
   permission: NotificationPermission | undefined;
+  /** True when notifications are allowed but Android's exact alarms are not. */
+  canArriveLate: boolean;
   /** Shows the system's prompt or, once that has been answered, its settings. */
   changePermission(): void;
+  openExactAlarmSettings(): void;
 }
 
 export function useNotificationPermission(): NotificationPermissionState {
   const {foreground, handOff, notifications} = useAdapters();
-  const {data: permission, refetch} = useQuery({
+  const {data, refetch} = useQuery({
     queryKey: ['notificationPermission'],
-    queryFn: () => notifications.getPermission(),
+    queryFn: async () => ({
+      permission: await notifications.getPermission(),
+      hasExactAlarms: await notifications.hasExactAlarmPermission(),
+    }),
   });
-  const change = useServiceMutation(async () => {
-    await (permission === 'undetermined'
+  const permissionChange = useServiceMutation(async () => {
+    await (data?.permission === 'undetermined'
       ? notifications.requestPermission()
       : handOff.openSystemSettings());
     await refetch();
   });
+  const alarmSettings = useServiceMutation(() => notifications.openExactAlarmSettings());
 
   useEffect(() => foreground.subscribe(() => refetch()), [foreground, refetch]);
 
-  return {permission, changePermission: change.mutate};
+  return {
+    permission: data?.permission,
+    canArriveLate: data?.permission === 'granted' && !data.hasExactAlarms,
+    changePermission: permissionChange.mutate,
+    openExactAlarmSettings: alarmSettings.mutate,
+  };
 }

@@ -79,7 +79,18 @@ export function NotificationsScreen({navigation}: StackScreenProps<'Notification
 }
 
 function PermissionBanner(): ReactElement | null {
-  const {permission, changePermission} = useNotificationPermission();
+  const {permission, canArriveLate, changePermission, openExactAlarmSettings} =
+    useNotificationPermission();
+  if (canArriveLate) {
+    return (
+      <Banner
+        icon="alarm"
+        message={reminderStrings.lateWarning}
+        action={{label: reminderStrings.allowExactAlarms, onPress: openExactAlarmSettings}}
+        style={styles.banner}
+      />
+    );
+  }
   if (permission !== 'denied') {
     return null;
   }

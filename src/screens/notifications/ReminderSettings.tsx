@@ -5,7 +5,8 @@ import {useNotificationPermission} from '../../hooks/reminders/useNotificationPe
 
 /** The Settings section that shows and changes the notification permission. */
 export function ReminderSettings(): ReactElement {
-  const {permission, changePermission} = useNotificationPermission();
+  const {permission, canArriveLate, changePermission, openExactAlarmSettings} =
+    useNotificationPermission();
   const isGranted = permission === 'granted';
   return (
     <>
@@ -25,6 +26,15 @@ export function ReminderSettings(): ReactElement {
         hasChevron
         onPress={changePermission}
       />
+      {canArriveLate && (
+        <Row
+          title={reminderStrings.allowExactAlarms}
+          subtitle={reminderStrings.lateWarning}
+          numberOfLines={0}
+          hasChevron
+          onPress={openExactAlarmSettings}
+        />
+      )}
     </>
   );
 }

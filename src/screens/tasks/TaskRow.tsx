@@ -1,8 +1,8 @@
 import {isAction, isOpenTask} from '@pitchfolio/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Checkbox, Icon, Row} from '../../components';
-import {actionStrings, followUpStrings, taskStrings} from '../../constants/strings/tasks';
+import {Checkbox, Icon, Row, Text} from '../../components';
+import {actionStrings, taskStrings} from '../../constants/strings/tasks';
 import {sizes} from '../../constants/theme';
 import {useTaskCommands} from '../../hooks/tasks/useTaskCommands';
 import type {TaskEntry} from '../../hooks/tasks/useTasks';
@@ -17,35 +17,29 @@ interface TaskRowProps {
   onPress(entry: TaskEntry): void;
 }
 
-function describeTask(
-  {task, contactName}: TaskEntry,
-  isContactPage: boolean,
-  now: number,
-): {title: string; subtitle: string} {
-  if (isAction(task)) {
-    return {
-      title: task.title,
-      subtitle: actionStrings.formatDirection(task.direction, contactName),
-    };
-  }
-  return {
-    title: isContactPage ? formatDateTime(task.dueAt, now) : contactName,
-    subtitle: task.note ?? followUpStrings.singular,
-  };
-}
-
 /** An action or follow-up. Its circle completes it, and reopens it once it is done. */
 export function TaskRow({entry, isContactPage = false, onPress}: TaskRowProps): ReactElement {
-  const {task} = entry;
-  const commands = useTaskCommands(task);
-  const {title, subtitle} = describeTask(entry, isContactPage, useCurrentMinute());
+  const {task, contactName, contactOrg} = entry;
+  const {completeTask, reopenTask} = useTaskCommands(task);
+  const now = useCurrentMinute();
+  const followUpTitle = isContactPage ? formatDateTime(task.dueAt, now) : contactName;
+  const title = isAction(task) ? task.title : followUpTitle;
   const isDone = task.state === 'done';
 
   return (
     <Row
       title={title}
       titleColor={isOpenTask(task) ? 'text' : 'textSecondary'}
-      subtitle={subtitle}
+      subtitle={
+        isAction(task) ? (
+          // Cutting a long name in the middle keeps "owes you" visible.
+          <Text variant="secondary" numberOfLines={1} ellipsizeMode="middle">
+            {actionStrings.formatDirection(task, contactName)}
+          </Text>
+        ) : (
+          (task.note ?? contactOrg)
+        )
+      }
       leadingControl={
         isOpenTask(task) || isDone ? (
           <Checkbox
@@ -53,7 +47,7 @@ export function TaskRow({entry, isContactPage = false, onPress}: TaskRowProps): 
             isLabelHidden
             shape="circle"
             isChecked={isDone}
-            onChange={isDone ? commands.reopenTask : commands.completeTask}
+            onChange={isDone ? reopenTask : completeTask}
           />
         ) : (
           <View style={styles.closedMark}>

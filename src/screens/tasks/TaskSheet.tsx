@@ -1,7 +1,7 @@
 import {isAction, isOpenTask} from '@pitchfolio/domain';
 import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, useState} from 'react';
-import {Button, ButtonRow, Sheet, Text} from '../../components';
+import {Button, ButtonRow, Sheet, type SheetAction, Text} from '../../components';
 import {ContactPickerSheet} from '../../components/ContactPickerSheet';
 import {commonStrings} from '../../constants/strings/common';
 import {actionStrings, followUpStrings, taskStrings} from '../../constants/strings/tasks';
@@ -10,6 +10,7 @@ import {useRescheduleForm} from '../../hooks/tasks/useTaskForms';
 import type {TaskEntry} from '../../hooks/tasks/useTasks';
 import {useCurrentMinute} from '../../hooks/useCurrentMinute';
 import {formatDateTime} from '../../utils/formatTime';
+import {CommandBar} from './CommandBar';
 import {DueField} from './DueField';
 import {FollowUpNoteField} from './FollowUpNoteField';
 
@@ -19,10 +20,10 @@ interface TaskSheetProps {
   onClose(): void;
 }
 
-function getHeading({task, contactName}: TaskEntry): {title: string; subtitle?: string} {
+function getHeading({task, contactName, contactOrg}: TaskEntry): {title: string; subtitle: string} {
   return isAction(task)
-    ? {title: task.title, subtitle: actionStrings.formatDirection(task.direction, contactName)}
-    : {title: followUpStrings.formatTitle(contactName)};
+    ? {title: task.title, subtitle: actionStrings.formatDirection(task, contactName)}
+    : {title: followUpStrings.formatTitle(contactName), subtitle: contactOrg ?? ''};
 }
 
 /** The edit sheet of an action or follow-up. Visible while mounted. */
@@ -37,11 +38,9 @@ export function TaskSheet(props: TaskSheetProps): ReactElement {
 function OpenTaskSheet({entry, isContactPage = false, onClose}: TaskSheetProps): ReactElement {
   const {task} = entry;
   const navigation = useNavigation();
-  const commands = useTaskCommands(task, onClose);
+  const {completeTask, cancelAction, reassignTask, deleteTask} = useTaskCommands(task, onClose);
   const {control, isDirty, isSaving, submitForm} = useRescheduleForm(task, onClose);
   const [isPickerVisible, setIsPickerVisible] = useState(false);
-  // Each of these buttons closes the sheet, which would lose an unsaved change.
-  const buttonProps = {variant: 'tonal', isCompact: true, isDisabled: isDirty} as const;
 
   function openContact(): void {
     onClose();
@@ -52,6 +51,31 @@ function OpenTaskSheet({entry, isContactPage = false, onClose}: TaskSheetProps):
     onClose();
     navigation.navigate('ActionEditor', {actionId: task.id});
   }
+
+  const contactCommand: SheetAction = {
+    icon: 'account-outline',
+    label: taskStrings.openContact,
+    onPress: openContact,
+  };
+  const actionCommands: SheetAction[] = [
+    {icon: 'pencil-outline', label: actionStrings.edit, onPress: openActionEditor},
+    {icon: 'minus-circle-outline', label: actionStrings.cancel, onPress: cancelAction},
+  ];
+  const commands: SheetAction[] = [
+    ...(entry.hasContact && !isContactPage ? [contactCommand] : []),
+    {
+      icon: 'account-arrow-right-outline',
+      label: taskStrings.reassign,
+      onPress: () => setIsPickerVisible(true),
+    },
+    ...(isAction(task) ? actionCommands : []),
+    {
+      icon: 'trash-can-outline',
+      label: commonStrings.delete,
+      isDestructive: true,
+      onPress: deleteTask,
+    },
+  ];
 
   return (
     <>
@@ -64,55 +88,18 @@ function OpenTaskSheet({entry, isContactPage = false, onClose}: TaskSheetProps):
           isDirty ? (
             <Button label={commonStrings.save} isBusy={isSaving} onPress={submitForm} />
           ) : (
-            <Button icon="check" label={taskStrings.complete} onPress={commands.completeTask} />
+            <Button icon="check" label={taskStrings.complete} onPress={completeTask} />
           )
         }>
         <DueField control={control} name="dueAt" />
         {!isAction(task) && <FollowUpNoteField control={control} />}
-        <ButtonRow>
-          {entry.hasContact && !isContactPage && (
-            <Button
-              {...buttonProps}
-              icon="account-outline"
-              label={taskStrings.openContact}
-              onPress={openContact}
-            />
-          )}
-          <Button
-            {...buttonProps}
-            icon="account-arrow-right-outline"
-            label={taskStrings.reassign}
-            onPress={() => setIsPickerVisible(true)}
-          />
-          {isAction(task) && (
-            <Button
-              {...buttonProps}
-              icon="pencil-outline"
-              label={actionStrings.editTitle}
-              onPress={openActionEditor}
-            />
-          )}
-          {isAction(task) && (
-            <Button
-              {...buttonProps}
-              icon="minus-circle-outline"
-              label={actionStrings.cancel}
-              onPress={commands.cancelAction}
-            />
-          )}
-          <Button
-            {...buttonProps}
-            variant="danger"
-            icon="trash-can-outline"
-            label={commonStrings.delete}
-            onPress={commands.deleteTask}
-          />
-        </ButtonRow>
+        {/* Each command closes the sheet, which would lose an unsaved change. */}
+        <CommandBar commands={commands} isDisabled={isDirty} />
       </Sheet>
       <ContactPickerSheet
         isVisible={isPickerVisible}
         title={taskStrings.reassignTitle}
-        onSelect={commands.reassignTask}
+        onSelect={reassignTask}
         onClose={() => setIsPickerVisible(false)}
       />
     </>
@@ -121,7 +108,7 @@ function OpenTaskSheet({entry, isContactPage = false, onClose}: TaskSheetProps):
 
 function ClosedTaskSheet({entry, onClose}: TaskSheetProps): ReactElement {
   const {task} = entry;
-  const commands = useTaskCommands(task, onClose);
+  const {deleteTask, reopenTask} = useTaskCommands(task, onClose);
   const now = useCurrentMinute();
   return (
     <Sheet
@@ -134,20 +121,15 @@ function ClosedTaskSheet({entry, onClose}: TaskSheetProps): ReactElement {
             variant="danger"
             icon="trash-can-outline"
             label={commonStrings.delete}
-            onPress={commands.deleteTask}
+            onPress={deleteTask}
           />
-          <Button
-            variant="tonal"
-            icon="restore"
-            label={taskStrings.reopen}
-            onPress={commands.reopenTask}
-          />
+          <Button variant="tonal" icon="restore" label={taskStrings.reopen} onPress={reopenTask} />
         </ButtonRow>
       }>
+      {!isAction(task) && task.note ? <Text selectable>{task.note}</Text> : null}
       <Text variant="secondary">
         {taskStrings.formatPastDueTime(formatDateTime(task.dueAt, now))}
       </Text>
-      {!isAction(task) && task.note ? <Text selectable>{task.note}</Text> : null}
     </Sheet>
   );
 }

@@ -5,7 +5,7 @@ import type {TaskEntry} from '../tasks/taskEntries';
 export function buildReminder({task, contactName}: TaskEntry): Reminder {
   const {id, contactId, dueAt} = task;
   if (isAction(task)) {
-    const body = actionStrings.formatDirection(task.direction, contactName);
+    const body = actionStrings.formatDirection(task, contactName);
     return {id, contactId, dueAt, title: task.title, body};
   }
   const body = truncateText(task.note ?? followUpStrings.reminderBody, MAX_SUMMARY_LENGTH);

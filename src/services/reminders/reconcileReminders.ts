@@ -20,6 +20,8 @@ import {buildReminder} from './buildReminder';
 export interface SchedulerState {
   /** Starts empty, so a cold start recreates the alarms that a force-stop has cleared. */
   fingerprints: Map<string, string>;
+  /** Whether the notifications in `fingerprints` were scheduled as exact alarms. */
+  hasExactAlarms: boolean;
   hasRequestedPermission: boolean;
   /** Set when the account closes. A run in progress must not schedule after the sign-out. */
   isStopped: boolean;
@@ -101,6 +103,13 @@ export async function reconcileReminders(
   const registeredIds = await listRegisteredNotificationIds(context.database);
   const reminders = await loadReminders(context, registeredIds, now);
   const isPermitted = await obtainPermission(context, state, reminders.length > 0);
+
+  // Android deletes exact alarms when their permission is revoked, and keeps inexact ones inexact.
+  const hasExactAlarms = await notifications.hasExactAlarmPermission();
+  if (hasExactAlarms !== state.hasExactAlarms) {
+    state.hasExactAlarms = hasExactAlarms;
+    state.fingerprints.clear();
+  }
 
   const notificationState = {
     scheduledIds: new Set(await notifications.getScheduledIds()),

@@ -8,6 +8,9 @@ import {reconcileReminders, type SchedulerState} from './reconcileReminders';
 /** A longer delay overflows setTimeout, which then fires at once. */
 const MAX_TIMER_DELAY_MS = 2 ** 31 - 1;
 
+/** Lets an exact system alarm fire first, so that its reminder does not alert twice. */
+const DELIVERY_GRACE_PERIOD_MS = 1_000;
+
 // A notification shows its contact's name.
 const SOURCE_TABLES = [...TASK_TABLES, 'contacts'];
 
@@ -16,6 +19,7 @@ export function startReminders(context: ServiceContext): Unsubscribe {
   const {clock, foreground} = context.adapters;
   const state: SchedulerState = {
     fingerprints: new Map(),
+    hasExactAlarms: true,
     hasRequestedPermission: false,
     isStopped: false,
   };
@@ -28,10 +32,8 @@ export function startReminders(context: ServiceContext): Unsubscribe {
     const nextDueAt = await reconcileReminders(context, state);
     clearTimeout(dueTimer);
     if (nextDueAt !== null && !state.isStopped) {
-      dueTimer = setTimeout(
-        requestReconciliation,
-        Math.min(Math.max(nextDueAt - clock.getTime(), 0), MAX_TIMER_DELAY_MS),
-      );
+      const delayMs = Math.max(nextDueAt - clock.getTime(), 0) + DELIVERY_GRACE_PERIOD_MS;
+      dueTimer = setTimeout(requestReconciliation, Math.min(delayMs, MAX_TIMER_DELAY_MS));
     }
   });
 

@@ -7,6 +7,7 @@ import {findDocuments} from '../../database/documents';
 export interface TaskEntry {
   task: Task;
   contactName: string;
+  contactOrg: string | null;
   /** False after another member has withdrawn the contact from the company. */
   hasContact: boolean;
 }
@@ -18,10 +19,16 @@ export async function loadTaskEntries(source: Queryable, tasks: Task[]): Promise
     'contacts',
     tasks.map(task => task.contactId),
   );
-  const namesById = new Map(contacts.map(contact => [contact.id, getDisplayName(contact)]));
-  return tasks.map(task => ({
-    task,
-    contactName: namesById.get(task.contactId) ?? task.contactName ?? taskStrings.unknownContact,
-    hasContact: namesById.has(task.contactId),
-  }));
+  const contactsById = new Map(contacts.map(contact => [contact.id, contact]));
+  return tasks.map(task => {
+    const contact = contactsById.get(task.contactId);
+    return {
+      task,
+      contactName: contact
+        ? getDisplayName(contact)
+        : (task.contactName ?? taskStrings.unknownContact),
+      contactOrg: contact?.org ?? null,
+      hasContact: contact !== undefined,
+    };
+  });
 }
