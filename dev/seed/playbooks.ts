@@ -3,7 +3,7 @@ import {SELLER_PLAYBOOKS} from './data/playbooks';
 import type {SeedStep} from './runner/types';
 
 export const seedStep: SeedStep = {
-  order: 20,
+  order: 30,
   async run(seed) {
     seed.setTime(seed.getTime(-90, '10:00'));
     for (const playbook of SELLER_PLAYBOOKS) {

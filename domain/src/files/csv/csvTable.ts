@@ -1,3 +1,4 @@
+import {InputError} from '../../InputError';
 import {normalizeFileText} from '../fileText';
 import {type ParsedRow, takeRows} from '../parsedRows';
 import {readCsvRows} from './csvRows';
