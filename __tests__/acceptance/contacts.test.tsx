@@ -162,6 +162,23 @@ it('shows score 0 for a bounced address and "Best" on another (check 8)', async 
   ]);
 });
 
+it('searches within the selected list', async () => {
+  await renderContacts(async (client, contactId) => {
+    await logInteraction(client, contactId, {type: 'call', summary: 'Called mobile'});
+    await insertTestContact(client, {firstName: 'Ben', lastName: 'Reed'});
+    await insertTestContact(client, {firstName: 'Cara', lastName: 'Cole'});
+  });
+
+  await pressButton(/^Filter by list/);
+  await pressControl('radio', 'Never contacted');
+  await typeText('Search name, company or number', 'reed');
+
+  await waitFor(() =>
+    expect(screen.getByLabelText(/^More for/)).toHaveAccessibleName('More for Ben Reed'),
+  );
+  expect(await screen.findByText('Never contacted · 2')).toBeOnTheScreen();
+});
+
 it('starts and logs one call for a double tap', async () => {
   const {adapters} = await renderContacts();
   const callButton = screen.getByRole('button', {name: 'Call Ana Reed'});

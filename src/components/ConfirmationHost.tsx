@@ -71,6 +71,8 @@ const useStyles = createThemedStyles(colors => ({
     maxHeight: '85%',
     padding: spacing.xs,
     paddingTop: spacing.sm,
+    borderWidth: 1,
+    borderColor: colors.border,
     borderRadius: radius.sheet,
     backgroundColor: colors.surface,
     boxShadow: shadows.high,

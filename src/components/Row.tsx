@@ -109,7 +109,7 @@ const useStyles = createThemedStyles(colors => ({
   divider: {borderBottomWidth: 1, borderBottomColor: colors.border},
   content: {
     flex: 1,
-    minHeight: 57,
+    minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

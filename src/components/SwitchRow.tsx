@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, Switch, View} from 'react-native';
-import {sizes, spacing} from '../constants/theme';
-import {useTheme} from '../hooks/useTheme';
+import {View} from 'react-native';
+import {radius, sizes, spacing} from '../constants/theme';
+import {createThemedStyles} from '../hooks/useTheme';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
@@ -27,7 +27,7 @@ export function SwitchRow({
   isPadded = false,
   onValueChange,
 }: SwitchRowProps): ReactElement {
-  const {colors} = useTheme();
+  const styles = useStyles();
   return (
     <Touchable
       role="switch"
@@ -42,21 +42,18 @@ export function SwitchRow({
         <Text>{label}</Text>
         {description ? <Text variant="secondary">{description}</Text> : null}
       </View>
-      <View aria-hidden style={styles.switch}>
-        <Switch
-          value={value}
-          trackColor={{false: colors.inputBorder, true: colors.primary}}
-          thumbColor={colors.onTopBar}
-          ios_backgroundColor={colors.inputBorder}
-        />
+      <View style={[styles.track, value && styles.checkedTrack]}>
+        <View style={styles.thumb} />
       </View>
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(colors => ({
   row: {minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', gap: spacing.md},
   padded: {paddingHorizontal: spacing.lg, paddingVertical: spacing.sm},
   texts: {flex: 1},
-  switch: {pointerEvents: 'none'},
-});
+  track: {width: 44, padding: 3, borderRadius: radius.pill, backgroundColor: colors.inputBorder},
+  checkedTrack: {alignItems: 'flex-end', backgroundColor: colors.primary},
+  thumb: {width: 20, height: 20, borderRadius: radius.pill, backgroundColor: colors.onPrimary},
+}));

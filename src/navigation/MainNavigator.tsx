@@ -30,7 +30,11 @@ const Drawer = createDrawerNavigator();
 const DRAWER_OPTIONS: DrawerNavigationOptions = {
   headerShown: false,
   drawerType: 'front',
-  drawerStyle: {borderTopRightRadius: 0, borderBottomRightRadius: 0},
+  drawerStyle: {
+    backgroundColor: 'transparent',
+    borderTopRightRadius: 0,
+    borderBottomRightRadius: 0,
+  },
   overlayAccessibilityLabel: navigationStrings.closeMenu,
   // The edge swipe belongs to the stack's back gesture.
   swipeEnabled: false,

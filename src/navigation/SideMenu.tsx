@@ -126,7 +126,7 @@ export function SideMenu({navigation}: DrawerContentComponentProps): ReactElemen
 const useStyles = createThemedStyles(colors => ({
   menu: {backgroundColor: colors.topBar},
   content: {flexGrow: 1, gap: spacing.md, paddingHorizontal: 20},
-  brand: {flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginBottom: spacing.md},
+  brand: {flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginBottom: spacing.xs},
   appName: {flexShrink: 1, fontSize: 26},
   profile: {
     gap: 2,
@@ -136,7 +136,7 @@ const useStyles = createThemedStyles(colors => ({
   },
   syncStatus: {alignItems: 'flex-start', marginTop: -spacing.xs, marginBottom: -spacing.md},
   entries: {flexGrow: 1},
-  entry: {minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: 14},
+  entry: {minHeight: sizes.input, flexDirection: 'row', alignItems: 'center', gap: 14},
   entryLabel: {flex: 1, fontSize: 16},
   signOut: {
     minHeight: sizes.input,

@@ -34,6 +34,8 @@ export const scenes: Scene[] = [
       await app.waitForText('No matching contacts');
       await app.captureScreen('contacts-no-match-offline');
       await app.pressButton('Open menu');
+      // Hovering waits until the menu has stopped moving.
+      await app.getByRole('menuitem', 'My profile').hover();
     },
   },
   {
@@ -47,8 +49,7 @@ export const scenes: Scene[] = [
       await app.swipeLeft('Daniel Okafor');
       await app.waitForText('First name');
       await app.captureScreen('contacts-detail');
-      await app.scrollToText('Emails');
-      await app.captureScreen('contacts-detail-addresses');
+      await app.pressRole('switch', 'Do not contact');
       await app.scrollToText('New list');
       await app.captureScreen('contacts-detail-lists');
       await app.pressButton('Delete contact');

@@ -67,10 +67,12 @@ export function ContactsScreen(): ReactElement {
         listId={listId}
         searchQuery={searchQuery}
         header={
-          <View style={styles.header}>
-            <ContactsToolbar onShowFileActions={() => setOpenSheet('files')} />
-            <DeviceContactsBanner />
-          </View>
+          searchQuery.trim() ? undefined : (
+            <View style={styles.header}>
+              <ContactsToolbar onShowFileActions={() => setOpenSheet('files')} />
+              <DeviceContactsBanner />
+            </View>
+          )
         }
         empty={
           listId ? (
