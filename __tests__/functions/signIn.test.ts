@@ -11,22 +11,10 @@ import {
   signInWithPassword,
 } from '../../src/api/auth';
 import {callFunction} from '../../src/api/callFunction';
-import {registerCleanup} from '../support/cleanup';
+import {connectClient} from '../support/accountSessions';
 import {createUniqueAddress, listMessages, scriptSmtpReplies} from '../support/mailbox';
-import {
-  createTestAccount,
-  readServerDocument,
-  type TestAccount,
-  writeServerDocument,
-} from '../support/server';
+import {createTestAccount, readServerDocument, writeServerDocument} from '../support/server';
 import {buildWrongCode, readSignInMail} from '../support/signInMail';
-import {connectFirebase, disconnectFirebase} from '../support/testClient';
-
-async function connectClient(account: TestAccount | null = null) {
-  const firebase = await connectFirebase(account);
-  registerCleanup(() => disconnectFirebase(firebase));
-  return firebase;
-}
 
 /** Requests a link from a signed-out client. */
 async function requestChallenge(email = createUniqueAddress()) {

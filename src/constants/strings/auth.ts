@@ -25,7 +25,7 @@ export const authStrings = {
   openSignUp: 'Create an account',
 
   signUpTitle: 'Create your account',
-  signUpMessage: 'Replies to the emails you send go to this address.',
+  signUpMessage: 'Use the address where you want your contacts to reply.',
   signUp: 'Create account',
   haveAccount: 'Already have an account?',
   confirmationNotSent: "We couldn't email your confirmation code. Tap “Send a new code”.",
@@ -46,7 +46,7 @@ export const authStrings = {
   resendCode: 'Send a new code',
   codeResent: 'New code sent. Use the latest email.',
   linkTitle: 'Sign in with your link',
-  formatLinkMessage: (email: string): string => `This link signs you in as ${email}.`,
+  formatLinkMessage: (email: string): string => `This link is for ${email}.`,
   passwordRemovalWarning:
     "Signing in with this link removes the account's password. To keep it, sign in with your password first, then open the link again.",
   passwordRemoved:

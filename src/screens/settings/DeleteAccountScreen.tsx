@@ -8,6 +8,7 @@ import {useAccountEmail} from '../../hooks/auth/useAccountEmail';
 import {useDeleteAccount} from '../../hooks/auth/useDeleteAccount';
 import {getErrorMessage} from '../../hooks/useServiceMutation';
 import {requestConfirmation} from '../../store/confirmations';
+import {ExportAccountRow} from '../files/ExportAccountRow';
 
 export function DeleteAccountScreen(): ReactElement {
   const email = useAccountEmail();
@@ -46,6 +47,8 @@ export function DeleteAccountScreen(): ReactElement {
       {settingsStrings.deletedItems.map(item => (
         <Row key={item.title} {...item} numberOfLines={0} />
       ))}
+      <SectionTitle icon="content-save-outline" title={settingsStrings.keepCopy} />
+      <ExportAccountRow />
       {deletion.data === 'signInRequired' && (
         <SignInAgainSheet
           message={settingsStrings.signInToDelete}

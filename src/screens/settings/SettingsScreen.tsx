@@ -11,6 +11,9 @@ import {spacing} from '../../constants/theme';
 import {useAccountEmail} from '../../hooks/auth/useAccountEmail';
 import {useSignOut} from '../../hooks/auth/useSignOut';
 import type {StackScreenProps} from '../../navigation/types';
+import {DeviceContactsSettings} from '../deviceImport/DeviceContactsSettings';
+import {ExportAccountRow} from '../files/ExportAccountRow';
+import {ReminderSettings} from '../notifications/ReminderSettings';
 import {SyncSettings} from '../sync/SyncSettings';
 import {AiConsentSettings} from './AiConsentSettings';
 
@@ -22,6 +25,8 @@ export function SettingsScreen({navigation}: StackScreenProps<'Settings'>): Reac
       <SessionExpiredBanner style={styles.banner} />
       <ConfirmEmailBanner style={styles.banner} />
       <SyncSettings />
+      <ReminderSettings />
+      <DeviceContactsSettings />
       <AiConsentSettings />
       <SectionTitle icon="account-outline" title={settingsStrings.account} />
       <Row
@@ -31,6 +36,7 @@ export function SettingsScreen({navigation}: StackScreenProps<'Settings'>): Reac
         hasChevron
         onPress={() => navigation.navigate('Profile')}
       />
+      <ExportAccountRow />
       <Row icon="logout" title={authStrings.signOut} onPress={signOut} />
       <Row
         leading={<IconTile icon="delete-outline" tone="danger" />}

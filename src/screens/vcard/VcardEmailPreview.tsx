@@ -61,7 +61,7 @@ const useStyles = createThemedStyles(colors => ({
   card: {gap: spacing.xs, marginBottom: spacing.xs},
   header: {flexDirection: 'row', gap: spacing.sm},
   headerLabel: {minWidth: 64},
-  headerValue: {flex: 1},
+  headerValue: {flex: 1, minWidth: 0},
   body: {
     marginTop: spacing.sm,
     paddingTop: spacing.md,

@@ -2,30 +2,10 @@ import type {VcardRun} from '@pitchfolio/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Card, ProgressBar, SectionTitle, Text} from '../../components';
+import {CountTile} from '../../components/CountTile';
 import {vcardStrings} from '../../constants/strings/vcard';
-import {type ColorName, spacing} from '../../constants/theme';
+import {spacing} from '../../constants/theme';
 import {formatNumber} from '../../utils/formatText';
-
-function CountTile({
-  label,
-  count,
-  color,
-}: {
-  label: string;
-  count: number;
-  color: ColorName;
-}): ReactElement {
-  return (
-    <Card isPadded={false} style={styles.tile}>
-      <View accessible aria-label={`${label}: ${formatNumber(count)}`}>
-        <Text variant="headline" color={color}>
-          {formatNumber(count)}
-        </Text>
-        <Text variant="caption">{label}</Text>
-      </View>
-    </Card>
-  );
-}
 
 export function VcardRunStatus({run}: {run: VcardRun}): ReactElement {
   if (!run.isFinished) {
@@ -51,11 +31,19 @@ export function VcardRunStatus({run}: {run: VcardRun}): ReactElement {
     <View>
       <SectionTitle icon="send-check-outline" title={vcardStrings.lastRun} isPadded={false} />
       <View style={styles.tiles}>
-        <CountTile label={vcardStrings.sent} count={run.sentCount} color="success" />
-        <CountTile label={vcardStrings.skipped} count={run.skippedCount} color="primary" />
+        <CountTile
+          label={vcardStrings.sent}
+          countText={formatNumber(run.sentCount)}
+          color="success"
+        />
+        <CountTile
+          label={vcardStrings.skipped}
+          countText={formatNumber(run.skippedCount)}
+          color="primary"
+        />
         <CountTile
           label={vcardStrings.failed}
-          count={failedCount}
+          countText={formatNumber(failedCount)}
           color={failedCount > 0 ? 'danger' : 'primary'}
         />
       </View>
@@ -75,6 +63,5 @@ export function VcardRunStatus({run}: {run: VcardRun}): ReactElement {
 
 const styles = StyleSheet.create({
   tiles: {flexDirection: 'row', gap: spacing.sm},
-  tile: {flex: 1, padding: spacing.md},
   help: {marginTop: spacing.sm},
 });
