@@ -9,8 +9,8 @@ import {
 } from 'firebase-admin/firestore';
 import {firestore} from '../common/admin';
 import {addSyncedAt} from '../common/documents';
-import {hashText} from '../common/hashText';
 import {generateBounceToken} from './bounceToken';
+import {getEmailScoreId} from './emailScoreId';
 import type {SendOutcome} from './sendOutcome';
 
 const BOUNCE_TOKEN_TTL_MS = 30 * 24 * 60 * 60 * 1000;
@@ -64,9 +64,7 @@ export function markBounceReported(transaction: Transaction, token: string): voi
 }
 
 export function getEmailScoreReference(ownerId: string, address: string): DocumentReference {
-  // An address can contain "/", which a document id cannot.
-  const addressHash = hashText(normalizeEmailAddress(address));
-  return firestore.collection('emailScores').doc(`${ownerId}_${addressHash}`);
+  return firestore.collection('emailScores').doc(getEmailScoreId(ownerId, address));
 }
 
 /** Counts an accepted message, or marks a failed address as bounced. Ignores other outcomes. */
