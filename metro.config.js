@@ -1,11 +1,8 @@
 const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const defaultConfig = getDefaultConfig(__dirname);
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+// .dev/ holds logs and build output, which change all the time and are never imported.
+module.exports = mergeConfig(defaultConfig, {
+  resolver: {blockList: [defaultConfig.resolver.blockList, /[/\\]\.dev[/\\]/].flat()},
+});

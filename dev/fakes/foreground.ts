@@ -1,21 +1,15 @@
 import type {ForegroundAdapter} from '../../src/platform';
-import {createEmitter} from '../../src/utils/emitter';
+import {createObservable} from '../../src/utils/observable';
 
 export interface FakeForegroundAdapter extends ForegroundAdapter {
   setInForeground(isInForeground: boolean): void;
 }
 
 export function createFakeForegroundAdapter(): FakeForegroundAdapter {
-  const changes = createEmitter<boolean>();
-  let isInForeground = true;
+  const isInForeground = createObservable(true);
   return {
-    isInForeground: () => isInForeground,
-    subscribe: changes.subscribe,
-    setInForeground(nextIsInForeground) {
-      if (nextIsInForeground !== isInForeground) {
-        isInForeground = nextIsInForeground;
-        changes.emit(isInForeground);
-      }
-    },
+    isInForeground: isInForeground.getValue,
+    subscribe: isInForeground.subscribe,
+    setInForeground: isInForeground.setValue,
   };
 }

@@ -1,5 +1,5 @@
 import type {NetworkAdapter} from '../../src/platform';
-import {createEmitter} from '../../src/utils/emitter';
+import {createObservable} from '../../src/utils/observable';
 
 export interface FakeNetworkAdapter extends NetworkAdapter {
   /** Changes the reported state only. Requests still reach the emulators. */
@@ -7,16 +7,6 @@ export interface FakeNetworkAdapter extends NetworkAdapter {
 }
 
 export function createFakeNetworkAdapter(): FakeNetworkAdapter {
-  const changes = createEmitter<boolean>();
-  let isOnline = true;
-  return {
-    isOnline: () => isOnline,
-    subscribe: changes.subscribe,
-    setOnline(nextIsOnline) {
-      if (nextIsOnline !== isOnline) {
-        isOnline = nextIsOnline;
-        changes.emit(isOnline);
-      }
-    },
-  };
+  const isOnline = createObservable(true);
+  return {isOnline: isOnline.getValue, subscribe: isOnline.subscribe, setOnline: isOnline.setValue};
 }

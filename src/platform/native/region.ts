@@ -1,0 +1,13 @@
+import {isSupportedRegion} from '@pitchfolio/domain';
+import {getCountry, getLocales} from 'react-native-localize';
+import type {RegionAdapter} from '../adapters';
+
+const DEFAULT_REGION_CODE = 'US';
+
+export const regionAdapter: RegionAdapter = {
+  getRegionCode() {
+    // getCountry() returns "UN" for Latin America, which has no numbering plan.
+    const regionCodes = [getCountry(), ...getLocales().map(locale => locale.countryCode)];
+    return regionCodes.find(isSupportedRegion) ?? DEFAULT_REGION_CODE;
+  },
+};
