@@ -85,3 +85,9 @@ body > [style*='safe-area-inset'] {
   content: '\F08BE\F05A9\F0079';
   font: 15px MaterialDesignIcons;
 }
+
+@media (prefers-reduced-motion) {
+  [style*='transition'] {
+    transition-duration: 1ms !important;
+  }
+}

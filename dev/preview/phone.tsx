@@ -1,5 +1,6 @@
 // The preview's entry point. Each value of `?phone=` is a separate install of the app.
 import {browserLocalPersistence} from 'firebase/auth';
+import {terminate} from 'firebase/firestore';
 import {AppRegistry} from 'react-native';
 import App from '../../App';
 import {name as appName} from '../../app.json';
@@ -50,6 +51,7 @@ async function startApp(): Promise<void> {
     adapters,
     firebase,
     signIn: email => signInWithPassword(firebase, {email, password: TEST_PASSWORD}),
+    disconnect: () => terminate(firebase.firestore),
     waitUntilIdle: activityMonitor.waitUntilIdle,
   };
 }

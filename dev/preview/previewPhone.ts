@@ -7,6 +7,8 @@ export interface PreviewPhone {
   firebase: FirebaseClient;
   /** Signs in to a test login. */
   signIn(email: string): Promise<void>;
+  /** Closes the Firestore streams. The emulator otherwise reruns their queries on every write. */
+  disconnect(): Promise<void>;
   waitUntilIdle(): Promise<void>;
 }
 

@@ -75,6 +75,10 @@ async function runScene(browser: Browser, scene: Scene, options: RunOptions): Pr
     await page.screenshot({path: path.join(options.outputDirectory, `${scene.name}.failed.png`)});
   }
   const sceneErrors = [...errors];
+  await page.evaluate(async () => {
+    await window.previewPhone?.disconnect();
+    await window.previewPhone?.waitUntilIdle();
+  });
   await page.close();
   return sceneErrors;
 }

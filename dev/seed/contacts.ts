@@ -1,3 +1,4 @@
+import {rankEmails} from '@pitchfolio/domain';
 import {createContact} from '../../src/services/contacts/createContact';
 import {type Interaction, startInteraction} from '../../src/services/contacts/startInteraction';
 import {updateContactInTransaction} from '../../src/services/contacts/updateContact';
@@ -36,12 +37,14 @@ const INTERACTIONS: [number, string, Interaction['type'], string][] = [
 
 async function seedInteractions(seed: SeedContext): Promise<void> {
   for (const [dayOffset, timeOfDay, type, fullName] of INTERACTIONS) {
-    const {id, phones, emails} = await seed.getContact(fullName);
+    const contact = await seed.getContact(fullName);
     seed.setTime(seed.getTime(dayOffset, timeOfDay));
     await startInteraction(
       seed.seller,
-      id,
-      type === 'email' ? {type, email: emails[0]} : {type, phone: phones[0]},
+      contact.id,
+      type === 'email'
+        ? {type, email: rankEmails(contact, new Map())[0]}
+        : {type, phone: contact.phones[0]},
     );
   }
 }

@@ -19,7 +19,7 @@ export async function buildPreview(buildDirectory: string): Promise<void> {
 /** Serves `buildDirectory`, or without it the source files, which reload when they change. */
 export function startPreviewServer(port: number, buildDirectory?: string): Promise<RunningServer> {
   return startProcessServer({
-    name: `preview-${port}`,
+    name: 'preview',
     command: VITE_PATH,
     args: [
       ...(buildDirectory ? ['preview', `--outDir=${buildDirectory}`] : []),

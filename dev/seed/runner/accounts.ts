@@ -30,13 +30,6 @@ export async function writeServerDocument(
   await getFirestore(adminApp).doc(`${collection}/${id}`).set(addSyncedAt(fields), {merge: true});
 }
 
-export async function hasSeededAccounts(): Promise<boolean> {
-  const {users} = await getAuth(adminApp).getUsers(
-    Object.values(TEST_LOGINS).map(({email}) => ({email})),
-  );
-  return users.length > 0;
-}
-
 export async function createAccount(
   loginName: LoginName,
   {copyId, hasProfile = true, isEmailConfirmed = true}: AccountOptions,

@@ -15,8 +15,12 @@ import type {SeedClient} from './types';
 const SYNC_TIMEOUT_MS = 60_000;
 const SYNC_RETRY_DELAY_MS = 50;
 
-/** Rejects unless all of the client's edits have reached the server. */
+/**
+ * Rejects unless all of the client's edits reach the server. A client is offline between calls,
+ * because the emulator reruns the query of every open listener after each write.
+ */
 export async function syncClient(client: SeedClient): Promise<void> {
+  client.adapters.network.setOnline(true);
   const deadline = Date.now() + SYNC_TIMEOUT_MS;
   let isSynced = await client.sync.syncNow();
   while (!isSynced && Date.now() < deadline) {
@@ -24,6 +28,7 @@ export async function syncClient(client: SeedClient): Promise<void> {
     isSynced = await client.sync.syncNow();
   }
   const {state, deniedCount} = client.sync.getStatus();
+  client.adapters.network.setOnline(false);
   if (!isSynced || deniedCount > 0) {
     throw new Error(`Seeding ${client.email} failed: state ${state}, deniedCount ${deniedCount}`);
   }

@@ -3,7 +3,7 @@ import type {ServiceContext} from '../../../src/services/context';
 import type {FakeAdapters} from '../../fakes/createFakeAdapters';
 import type {LoginName} from '../../testLogins';
 
-/** A signed-in phone without screens. Use cases take it as their context. */
+/** A signed-in phone without screens, offline except while it syncs. It is a ServiceContext. */
 export interface SeedClient extends ServiceContext {
   adapters: FakeAdapters;
   email: string;
