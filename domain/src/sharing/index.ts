@@ -9,3 +9,4 @@ export * from './renderTemplate';
 export * from './requests';
 export * from './shareForms';
 export * from './shareStatus';
+export * from './signature';

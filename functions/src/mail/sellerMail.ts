@@ -1,22 +1,10 @@
-import type {User} from '@pitchfolio/domain';
+import {buildSignature, type User} from '@pitchfolio/domain';
 import {convertTextToHtml} from './html';
 import type {OutgoingMail} from './mailer';
 
 const BODY_STYLE = 'font-family:Roboto,Helvetica,Arial,sans-serif;font-size:15px;line-height:1.5';
 const SIGNATURE_STYLE =
   'color:#596377;font-size:13px;border-top:1px solid #DCE3F2;padding-top:12px';
-
-function buildSignature(seller: User): string {
-  return [
-    seller.name,
-    [seller.title, seller.org].filter(Boolean).join(', '),
-    seller.phones[0],
-    seller.emails[0] ?? seller.email,
-    seller.website,
-  ]
-    .filter(Boolean)
-    .join('\n');
-}
 
 /** Builds a signed message in the seller's name. Replies go to their confirmed address. */
 export function buildSellerMail(

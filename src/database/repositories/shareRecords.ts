@@ -21,9 +21,6 @@ export type ShareCursor = Pick<Share, 'createdAt' | 'id'>;
 
 export const SHARE_RECORD_TABLES = ['shares', 'history', 'contacts'];
 
-const IS_UNSENT = `status IN ('queued', 'sending', 'failed')
-  AND NOT (status = 'failed' AND shares.document ->> 'isFailureDismissed')`;
-
 interface ShareRecordRow {
   share: string;
   historyItemId: string | null;
@@ -71,7 +68,7 @@ export async function listUnsentShareRecords(
 ): Promise<Page<ShareRecord, ShareCursor>> {
   const records = await selectShareRecords(
     source,
-    `WHERE ${IS_UNSENT} ${cursor ? 'AND (shares.createdAt, shares.id) < (?, ?)' : ''}
+    `WHERE isUnsent ${cursor ? 'AND (shares.createdAt, shares.id) < (?, ?)' : ''}
      ORDER BY shares.createdAt DESC, shares.id DESC LIMIT ${PAGE_SIZE}`,
     cursor ? [cursor.createdAt, cursor.id] : [],
   );
@@ -82,7 +79,7 @@ export async function countUnsentShares(source: Queryable): Promise<UnsentShareC
   const [counts] = await source.query<UnsentShareCounts>(
     `SELECT count(*) FILTER (WHERE status != 'failed') AS queuedCount,
             count(*) FILTER (WHERE status = 'failed') AS failedCount
-     FROM shares WHERE ${IS_UNSENT}`,
+     FROM shares WHERE isUnsent`,
   );
   return counts;
 }
@@ -90,7 +87,7 @@ export async function countUnsentShares(source: Queryable): Promise<UnsentShareC
 /** Returns the ids of the failures that the user has not dismissed. */
 export async function listFailedShareIds(source: Queryable): Promise<string[]> {
   const rows = await source.query<{id: string}>(
-    `SELECT id FROM shares WHERE status = 'failed' AND ${IS_UNSENT}`,
+    "SELECT id FROM shares WHERE isUnsent AND +status = 'failed'",
   );
   return rows.map(row => row.id);
 }

@@ -14,8 +14,7 @@ function buildCountMap(rows: CountRow[]): Map<string, number> {
 export async function countSharesByPlaybook(source: Queryable): Promise<Map<string, number>> {
   return buildCountMap(
     await source.query<CountRow>(
-      `SELECT playbookId AS id, count(*) AS shareCount FROM shares INDEXED BY sharesByPlaybook
-       WHERE ${IS_COUNTED} GROUP BY playbookId`,
+      'SELECT playbookId AS id, sum(shareCount) AS shareCount FROM shareCounts GROUP BY playbookId',
     ),
   );
 }
@@ -26,8 +25,8 @@ export async function countSharesByItem(
 ): Promise<Map<string, number>> {
   return buildCountMap(
     await source.query<CountRow>(
-      `SELECT itemId AS id, count(*) AS shareCount FROM shares INDEXED BY sharesByItem
-       WHERE itemId ${IN_LIST} AND ${IS_COUNTED} GROUP BY itemId`,
+      `SELECT itemId AS id, sum(shareCount) AS shareCount FROM shareCounts
+       WHERE itemId ${IN_LIST} GROUP BY itemId`,
       [JSON.stringify(itemIds)],
     ),
   );

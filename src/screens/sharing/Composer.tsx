@@ -7,6 +7,7 @@ import {CHANNEL_LABELS, composerStrings} from '../../constants/strings/sharing';
 import {spacing} from '../../constants/theme';
 import type {ComposerData} from '../../hooks/sharing/useComposerData';
 import {type ComposerStart, useShareDraft} from '../../hooks/sharing/useShareDraft';
+import {useIsKeyboardVisible} from '../../hooks/useIsKeyboardVisible';
 import {AddLinkSheet} from './AddLinkSheet';
 import {AddressField} from './AddressField';
 import {ComposerFooter} from './ComposerFooter';
@@ -34,6 +35,7 @@ export function Composer({data, start}: ComposerProps): ReactElement {
   const navigation = useNavigation();
   const draft = useShareDraft(data, start);
   const form = useSendForm(data, draft);
+  const isKeyboardVisible = useIsKeyboardVisible();
   const [chosenPlaybookId, setChosenPlaybookId] = useState<string>();
 
   const {message} = draft;
@@ -45,7 +47,12 @@ export function Composer({data, start}: ComposerProps): ReactElement {
   const strips = (
     <>
       {playbook && (
-        <ComposerStrips {...{data, draft, playbook}} onChoosePlaybook={setChosenPlaybookId} />
+        <ComposerStrips
+          data={data}
+          draft={draft}
+          playbook={playbook}
+          onChoosePlaybook={setChosenPlaybookId}
+        />
       )}
       {contact.isOptedOut && (
         <Banner
@@ -78,9 +85,17 @@ export function Composer({data, start}: ComposerProps): ReactElement {
     );
   }
 
-  const footer = <ComposerFooter data={data} channel={draft.channel} form={form} />;
+  // Above a small phone's keyboard, the strips and the switch would leave no room for the message.
+  const footer = (
+    <ComposerFooter
+      data={data}
+      channel={draft.channel}
+      form={form}
+      hasFollowUpSwitch={!isKeyboardVisible}
+    />
+  );
   return (
-    <Screen key="message" topBar={topBar} strips={strips} footer={footer}>
+    <Screen key="message" topBar={topBar} strips={!isKeyboardVisible && strips} footer={footer}>
       {draft.isRestored && <RestoredDraftBanner onDiscard={draft.discardEdits} />}
       <SegmentedControl
         options={CHANNEL_OPTIONS}
@@ -88,8 +103,14 @@ export function Composer({data, start}: ComposerProps): ReactElement {
         onChange={draft.selectChannel}
       />
       <AddressField data={data} draft={draft} form={form} />
-      <MessageFields key={message.item.id} {...{data, draft, message}} errors={form.errors} />
-      <MessageExtras {...{data, message, form}} channel={draft.channel} />
+      <MessageFields
+        key={message.item.id}
+        data={data}
+        draft={draft}
+        message={message}
+        errors={form.errors}
+      />
+      <MessageExtras data={data} message={message} form={form} channel={draft.channel} />
       {form.openSheet === 'addLink' && (
         <AddLinkSheet item={message.item} draft={draft} onClose={() => form.setOpenSheet(null)} />
       )}

@@ -13,9 +13,15 @@ interface ComposerFooterProps {
   data: ComposerData;
   channel: Channel;
   form: SendForm;
+  hasFollowUpSwitch: boolean;
 }
 
-export function ComposerFooter({data, channel, form}: ComposerFooterProps): ReactElement {
+export function ComposerFooter({
+  data,
+  channel,
+  form,
+  hasFollowUpSwitch,
+}: ComposerFooterProps): ReactElement {
   const {contact, scheduledFollowUp} = data;
   const now = useCurrentMinute();
   const describeFollowUp = form.isFollowUpRequested
@@ -23,29 +29,33 @@ export function ComposerFooter({data, channel, form}: ComposerFooterProps): Reac
     : composerStrings.formatKeptFollowUp;
 
   return (
-    <View style={styles.footer}>
-      <SwitchRow
-        icon="calendar-clock-outline"
-        label={composerStrings.followUp}
-        description={
-          scheduledFollowUp
-            ? describeFollowUp(formatDateTime(scheduledFollowUp.dueAt, now))
-            : undefined
-        }
-        value={form.isFollowUpRequested}
-        isDisabled={contact.isOptedOut}
-        onValueChange={form.setIsFollowUpRequested}
-      />
+    <>
+      {hasFollowUpSwitch && (
+        <View style={styles.switch}>
+          <SwitchRow
+            icon="calendar-clock-outline"
+            label={composerStrings.followUp}
+            description={
+              scheduledFollowUp
+                ? describeFollowUp(formatDateTime(scheduledFollowUp.dueAt, now))
+                : undefined
+            }
+            value={form.isFollowUpRequested}
+            isDisabled={contact.isOptedOut}
+            onValueChange={form.setIsFollowUpRequested}
+          />
+        </View>
+      )}
       <Button
         icon="send"
         label={composerStrings.send[channel]}
         isDisabled={contact.isOptedOut}
         onPress={form.submitForm}
       />
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  footer: {gap: spacing.xs, marginTop: -spacing.sm},
+  switch: {marginTop: -spacing.sm, marginBottom: -spacing.xs},
 });

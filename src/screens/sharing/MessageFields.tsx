@@ -37,18 +37,6 @@ export function MessageFields({data, draft, message, errors}: MessageFieldsProps
           onChangeText={subject => draft.editMessage({subject})}
         />
       )}
-      <TextField
-        label={composerStrings.message}
-        hint={<PersonaliseButton data={data} rewrite={rewrite} />}
-        value={message.text}
-        helperText={smsLength}
-        error={errors.finalText}
-        multiline
-        minHeight={draft.channel === 'email' ? 170 : 130}
-        autoCapitalize="sentences"
-        autoComplete="off"
-        onChangeText={text => draft.editMessage({text})}
-      />
       {rewrite.outcome?.isApplied === true && (
         <Banner
           icon="creation-outline"
@@ -63,6 +51,18 @@ export function MessageFields({data, draft, message, errors}: MessageFieldsProps
           onDismiss={rewrite.dismissOutcome}
         />
       )}
+      <TextField
+        label={composerStrings.message}
+        hint={<PersonaliseButton data={data} rewrite={rewrite} />}
+        value={message.text}
+        helperText={smsLength}
+        error={errors.finalText}
+        multiline
+        minHeight={130}
+        autoCapitalize="sentences"
+        autoComplete="off"
+        onChangeText={text => draft.editMessage({text})}
+      />
     </>
   );
 }
