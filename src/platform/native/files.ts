@@ -68,8 +68,6 @@ export const filesAdapter: FilesAdapter = {
   async shareFile(file) {
     const path = `${TRANSFER_DIRECTORY}/${file.name.replace(/[^\p{L}\p{M}\p{N} ._-]/gu, '-')}`;
     await mkdir(TRANSFER_DIRECTORY);
-    // On Android writeFile does not always truncate an existing file.
-    await deletePath(path);
     await writeFile(path, '');
     await file.writeContent(text => appendFile(path, text));
     await Share.open({url: `file://${encodeURI(path)}`, type: file.mimeType, failOnCancel: false});
