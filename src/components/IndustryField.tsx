@@ -1,7 +1,6 @@
 import {getIndustryKey, MAX_NAME_LENGTH} from '@pitchfolio/domain';
 import {type ReactElement, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {commonStrings} from '../constants/strings/common';
 import {industryStrings} from '../constants/strings/industries';
 import {spacing} from '../constants/theme';
 import {useIndustries} from '../hooks/playbooks/useIndustries';
@@ -18,7 +17,11 @@ interface IndustryFieldProps {
 }
 
 /** Picks one of the industries in use or suggested, or takes a new one as typed. */
-export function IndustryField({value, onChange}: IndustryFieldProps): ReactElement {
+export function IndustryField({
+  value,
+  hint,
+  onChange,
+}: IndustryFieldProps & {hint?: string}): ReactElement {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   function selectIndustry(industry: string | null): void {
@@ -30,7 +33,7 @@ export function IndustryField({value, onChange}: IndustryFieldProps): ReactEleme
     <>
       <SelectField
         label={industryStrings.label}
-        hint={commonStrings.optional}
+        hint={hint}
         value={value ?? ''}
         placeholder={industryStrings.placeholder}
         onPress={() => setIsSheetVisible(true)}

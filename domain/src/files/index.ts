@@ -9,7 +9,7 @@ export {parseContactsCsv, setFirstRowAsHeader} from './csv/contactsCsv';
 export * from './csv/contactsCsvExport';
 export * from './csv/playbookCsv';
 export {countTruncatedNumbers, type ParsedContacts} from './fileContact';
-export {UNDECODABLE_FILE_MESSAGE} from './fileText';
+export {UTF8_REMEDY} from './fileText';
 export {
   type ParsedFile,
   type ParsedRow,

@@ -1,4 +1,5 @@
 import type {Playbook, PlaybookItem} from '../model';
+import {renderTemplate} from '../sharing/renderTemplate';
 import {foldText} from '../text';
 
 /**
@@ -17,7 +18,9 @@ export function searchPlaybook(
   }
 
   const matchingItems = items.filter(item => {
-    const itemText = foldText(`${item.title} ${item.subject ?? ''} ${item.body}`);
+    // With its merge fields left in, nearly every item would match "first" or "name".
+    const {text} = renderTemplate(`${item.title} ${item.subject ?? ''} ${item.body}`, {});
+    const itemText = foldText(text);
     return remainingTerms.every(term => itemText.includes(term));
   });
   return matchingItems.length > 0 ? matchingItems : null;

@@ -67,8 +67,8 @@ export const contactFileStrings = {
     `${formatCount(count, 'phone number')} lost digits in a spreadsheet. Look in the Needs fixing list.`,
   formatColumnName: (index: number): string => `Column ${index + 1}`,
   formatUnusedColumns: (names: string[], hiddenCount: number): string =>
-    `Not imported: ${names.join(', ')}${hiddenCount > 0 ? ` and ${formatNumber(hiddenCount)} more, listed below` : ''}.`,
-  formatEmptyColumns: (count: number): string => `Show ${formatCount(count, 'empty column')}`,
+    `Columns not imported: ${names.join(', ')}${hiddenCount > 0 ? ` and ${formatNumber(hiddenCount)} more, listed below` : ''}.`,
+  formatMoreColumns: (count: number): string => `Show ${formatCount(count, 'more column')}`,
   formatColumnQuestion: (name: string): string => `What does “${name}” hold?`,
 } as const;
 

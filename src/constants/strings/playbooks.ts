@@ -89,8 +89,6 @@ export const itemStrings = {
   subjectPlaceholder: 'Same as the title',
   message: 'Message',
   messagePlaceholder: 'Hi {{firstName}}, …',
-  moreFields: 'More fields',
-  fallbackHint: 'Write {{firstName|there}} to say “there” when a contact has no first name.',
   link: 'Link',
   linkPlaceholder: 'example.com/deck',
   linkNeeded: 'Needed before sharing',
@@ -98,6 +96,8 @@ export const itemStrings = {
   emptyPreview: 'Your message appears here as you type.',
   changeContact: 'Change',
   choosePreviewContact: 'Preview for another contact',
+  formatEmptyField: (label: string, field: string): string =>
+    `${label} is blank here. Write {{${field}|other words}} to use those words when it is.`,
   formatPreviewTitle: (name: string): string => `Preview for ${name}`,
   formatInsertField: (label: string): string => `Insert ${label}`,
   formatAddLink: (title: string): string => `Add a link to ${title}`,

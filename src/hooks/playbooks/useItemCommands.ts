@@ -22,6 +22,7 @@ export function useItemCommands(): ItemCommands {
   const reordering = useServiceMutation((context, input: {itemId: string; offset: number}) =>
     reorderPlaybookItem(context, input.itemId, input.offset),
   );
+  // The calling sheet closes first, so an onSuccess passed to `mutate` would not run.
   const moving = useServiceMutation(
     async (context, input: {itemId: string; destination: Playbook}) => {
       await movePlaybookItem(context, input.itemId, input.destination.id);

@@ -89,7 +89,7 @@ export function ColumnList({columns, onChange}: ColumnListProps): ReactElement {
       {hiddenCount > 0 && (
         <Button
           variant="text"
-          label={contactFileStrings.formatEmptyColumns(hiddenCount)}
+          label={contactFileStrings.formatMoreColumns(hiddenCount)}
           onPress={() => setIsExpanded(true)}
         />
       )}

@@ -6,14 +6,15 @@ import {
 } from '@pitchfolio/domain';
 import {type ReactElement, useState} from 'react';
 import type {Control} from 'react-hook-form';
-import {View} from 'react-native';
-import {Chip, ChipRow, FormTextField, Text} from '../../components';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {Chip, FormTextField} from '../../components';
 import {commonStrings} from '../../constants/strings/common';
 import {itemStrings} from '../../constants/strings/playbooks';
+import {spacing} from '../../constants/theme';
 import {useCursorInsertion} from '../../hooks/playbooks/useCursorInsertion';
 
 const COMMON_FIELDS: MergeField[] = ['firstName', 'org', 'title', 'senderName'];
-const ALL_FIELDS = [...new Set([...COMMON_FIELDS, ...MERGE_FIELDS])];
+const CHIP_FIELDS = [...new Set([...COMMON_FIELDS, ...MERGE_FIELDS])];
 
 interface ItemTextFieldsProps {
   control: Control<PlaybookItemDetails>;
@@ -28,7 +29,6 @@ export function ItemTextFields({
   onFocusField,
 }: ItemTextFieldsProps): ReactElement {
   const [activeName, setActiveName] = useState<'subject' | 'body'>('body');
-  const [isExpanded, setIsExpanded] = useState(false);
   const insertions = {
     subject: useCursorInsertion(control, 'subject'),
     body: useCursorInsertion(control, 'body'),
@@ -64,13 +64,17 @@ export function ItemTextFields({
           hint={smsLength}
           placeholder={itemStrings.messagePlaceholder}
           multiline
-          minHeight={146}
           autoCapitalize="sentences"
           autoComplete="off"
           onFocus={() => setActiveName('body')}
         />
-        <ChipRow>
-          {(isExpanded ? ALL_FIELDS : COMMON_FIELDS).map(field => (
+        <ScrollView
+          horizontal
+          keyboardShouldPersistTaps="always"
+          showsHorizontalScrollIndicator={false}
+          style={styles.chipScroller}
+          contentContainerStyle={styles.chips}>
+          {CHIP_FIELDS.map(field => (
             <Chip
               key={field}
               label={`+ ${MERGE_FIELD_LABELS[field]}`}
@@ -78,16 +82,13 @@ export function ItemTextFields({
               onPress={() => insertField(field)}
             />
           ))}
-          {!isExpanded && (
-            <Chip
-              icon="chevron-down"
-              label={itemStrings.moreFields}
-              onPress={() => setIsExpanded(true)}
-            />
-          )}
-        </ChipRow>
-        {isExpanded && <Text variant="secondary">{itemStrings.fallbackHint}</Text>}
+        </ScrollView>
       </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  chipScroller: {marginHorizontal: -spacing.lg, marginBottom: -spacing.xs},
+  chips: {gap: 6, paddingHorizontal: spacing.lg, paddingTop: spacing.xs},
+});

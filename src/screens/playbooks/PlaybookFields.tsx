@@ -3,6 +3,7 @@ import {type ReactElement, useState} from 'react';
 import {type Control, useController} from 'react-hook-form';
 import {FormTextField, OptionSheet, SelectField} from '../../components';
 import {IndustryField} from '../../components/IndustryField';
+import {commonStrings} from '../../constants/strings/common';
 import {
   AUDIENCE_DESCRIPTIONS,
   AUDIENCE_LABELS,
@@ -39,7 +40,11 @@ export function PlaybookFields({
         autoComplete="off"
         returnKeyType="done"
       />
-      <IndustryField value={industry.value} onChange={industry.onChange} />
+      <IndustryField
+        value={industry.value}
+        hint={commonStrings.optional}
+        onChange={industry.onChange}
+      />
       {isAdmin && (
         <SelectField
           label={playbookStrings.audience}

@@ -4,9 +4,11 @@ import {
   getDisplayName,
   isMediaRequired,
   measureSms,
+  MERGE_FIELD_LABELS,
   normalizeMediaUrl,
 } from '@pitchfolio/domain';
-import {type ReactElement, useState} from 'react';
+import {type ReactElement, useMemo, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {
   Button,
   ButtonRow,
@@ -21,6 +23,7 @@ import {ContactPickerSheet} from '../../components/ContactPickerSheet';
 import {commonStrings} from '../../constants/strings/common';
 import {itemStrings, playbookStrings} from '../../constants/strings/playbooks';
 import {formatSmsLength} from '../../constants/strings/sharing';
+import {spacing} from '../../constants/theme';
 import {useItemCommands} from '../../hooks/playbooks/useItemCommands';
 import {useItemForm} from '../../hooks/playbooks/useItemForm';
 import {usePlaybook} from '../../hooks/playbooks/usePlaybooks';
@@ -51,6 +54,8 @@ export function PlaybookItemEditorScreen({
     {...values, mediaUrl},
     {...mergeValues, mediaUrl: mediaUrl ?? PLACEHOLDER_VALUES.mediaUrl},
   );
+  const smsLength = useMemo(() => formatSmsLength(measureSms(message.text)), [message.text]);
+  const emptyField = message.emptyFields.at(0);
   const actions: IconAction[] = item
     ? [
         {
@@ -64,73 +69,72 @@ export function PlaybookItemEditorScreen({
   return (
     <Screen
       topBar={<TopBar title={item ? itemStrings.edit : itemStrings.newItem} actions={actions} />}
-      strips={
-        <>
-          <SelectorStrip
-            icon="book-open-page-variant-outline"
-            label={playbook?.name ?? playbookStrings.fallbackTitle}
-          />
-          <ItemKindStrip control={control} />
-        </>
-      }
+      isPadded={false}
       footer={
         <ButtonRow>
           <Button variant="tonal" label={commonStrings.cancel} onPress={navigation.goBack} />
           <Button label={commonStrings.save} isBusy={form.isSaving} onPress={form.submit} />
         </ButtonRow>
       }>
-      <FormTextField
-        control={control}
-        name="title"
-        label={itemStrings.title}
-        placeholder={itemStrings.titlePlaceholder}
-        autoCapitalize="sentences"
-        autoComplete="off"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.focusField('subject')}
+      {/* The strips scroll: pinned, they would leave a small phone no room above its keyboard. */}
+      <SelectorStrip
+        icon="book-open-page-variant-outline"
+        label={playbook?.name ?? playbookStrings.fallbackTitle}
       />
-      <ItemTextFields
-        control={control}
-        smsLength={formatSmsLength(measureSms(message.text))}
-        onFocusField={form.focusField}
-      />
-      <UnknownFieldsBanner unknownFields={message.unknownFields} />
-      <FormTextField
-        control={control}
-        name="mediaUrl"
-        label={itemStrings.link}
-        hint={
-          !values.mediaUrl &&
-          (isMediaRequired(values.kind) ? itemStrings.linkNeeded : commonStrings.optional)
-        }
-        placeholder={itemStrings.linkPlaceholder}
-        inputMode="url"
-        autoCapitalize="none"
-        autoComplete="url"
-        autoCorrect={false}
-        returnKeyType="done"
-      />
-      <FieldFrame
-        label={
-          contact ? itemStrings.formatPreviewTitle(getDisplayName(contact)) : itemStrings.preview
-        }
-        hint={
-          contact && (
-            <Button
-              variant="text"
-              label={itemStrings.changeContact}
-              accessibilityLabel={itemStrings.choosePreviewContact}
-              onPress={() => setIsPickerVisible(true)}
-            />
-          )
-        }>
-        <MessageBubble
-          subject={values.subject && message.subject}
-          text={message.text}
-          mediaUrl={mediaUrl}
+      <ItemKindStrip control={control} />
+      <View style={styles.fields}>
+        <FormTextField
+          control={control}
+          name="title"
+          label={itemStrings.title}
+          placeholder={itemStrings.titlePlaceholder}
+          autoCapitalize="sentences"
+          autoComplete="off"
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.focusField('subject')}
         />
-      </FieldFrame>
+        <ItemTextFields control={control} smsLength={smsLength} onFocusField={form.focusField} />
+        <UnknownFieldsBanner unknownFields={message.unknownFields} />
+        <FormTextField
+          control={control}
+          name="mediaUrl"
+          label={itemStrings.link}
+          hint={
+            !values.mediaUrl &&
+            (isMediaRequired(values.kind) ? itemStrings.linkNeeded : commonStrings.optional)
+          }
+          placeholder={itemStrings.linkPlaceholder}
+          inputMode="url"
+          autoCapitalize="none"
+          autoComplete="url"
+          autoCorrect={false}
+          returnKeyType="done"
+        />
+        <FieldFrame
+          helperText={
+            emptyField && itemStrings.formatEmptyField(MERGE_FIELD_LABELS[emptyField], emptyField)
+          }
+          label={
+            contact ? itemStrings.formatPreviewTitle(getDisplayName(contact)) : itemStrings.preview
+          }
+          hint={
+            contact && (
+              <Button
+                variant="text"
+                label={itemStrings.changeContact}
+                accessibilityLabel={itemStrings.choosePreviewContact}
+                onPress={() => setIsPickerVisible(true)}
+              />
+            )
+          }>
+          <MessageBubble
+            subject={values.subject && message.subject}
+            text={message.text}
+            mediaUrl={mediaUrl}
+          />
+        </FieldFrame>
+      </View>
       <ContactPickerSheet
         isVisible={isPickerVisible}
         title={itemStrings.choosePreviewContact}
@@ -141,3 +145,7 @@ export function PlaybookItemEditorScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  fields: {gap: spacing.md, padding: spacing.lg, paddingTop: spacing.md},
+});

@@ -1,4 +1,4 @@
-import {InputError, MAX_IMPORT_FILE_BYTES, UNDECODABLE_FILE_MESSAGE} from '@pitchfolio/domain';
+import {InputError, MAX_IMPORT_FILE_BYTES, UTF8_REMEDY} from '@pitchfolio/domain';
 import type {ServiceContext} from '../context';
 
 const BYTES_PER_MEGABYTE = 1024 * 1024;
@@ -40,7 +40,10 @@ export async function pickTextFile(
   }
 
   const text = await file.readText().catch(cause => {
-    throw new InputError(UNDECODABLE_FILE_MESSAGE, {cause});
+    throw new InputError(
+      `This file isn't saved as UTF-8 text, or is not downloaded to this phone yet. ${UTF8_REMEDY}`,
+      {cause},
+    );
   });
   if (text.trim() === '') {
     throw new InputError('This file is empty. Export it again and choose the new file.');

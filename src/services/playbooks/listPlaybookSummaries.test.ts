@@ -43,3 +43,7 @@ it.each([
 it('requires every word to be in the same item', async () => {
   expect(await listSummaries({searchQuery: 'lane depot'})).toEqual([]);
 });
+
+it('does not match the name of a merge field', async () => {
+  expect(await listSummaries({searchQuery: 'first'})).toEqual([]);
+});

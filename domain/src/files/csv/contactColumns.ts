@@ -198,7 +198,8 @@ export function suggestContactColumns(headers: string[], sampleRows: string[][])
   const headerMeanings = headers.map(getHeaderMeaning);
 
   function suggestMeaning(index: number, sampleValues: string[]): ColumnMeaning {
-    if (findLabelledIndex(headers, headers[index]) !== -1) {
+    const labelledMeaning = headerMeanings[findLabelledIndex(headers, headers[index])];
+    if (labelledMeaning === 'phone' || labelledMeaning === 'email') {
       return 'label';
     }
     const contentMeaning = getContentMeaning(sampleValues);
@@ -206,10 +207,11 @@ export function suggestContactColumns(headers: string[], sampleRows: string[][])
       return contentMeaning;
     }
     // Outlook's "Title" is an honorific, and its "Job Title" is the job title.
+    const honorificCount = sampleValues.filter(value => removeHonorifics(value) === '').length;
     const isHonorificColumn =
       getAliasKey(headers[index]) === 'title' &&
       (headerMeanings.filter(meaning => meaning === 'title').length > 1 ||
-        sampleValues.some(value => removeHonorifics(value) === ''));
+        honorificCount > sampleValues.length / 2);
     return isHonorificColumn ? 'unused' : headerMeanings[index];
   }
 

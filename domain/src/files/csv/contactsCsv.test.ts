@@ -109,6 +109,7 @@ describe('hand-made sheets', () => {
     ['a repeated header', 'Name,Phone\nAna Reed,415 555 0132\nName,Phone'],
     ['a Markdown fence', '```csv\nName,Phone\nAna Reed,415 555 0132\n```'],
     ['placeholders', 'Name,Phone,Email,Company\nAna Reed,415 555 0132,N/A,-'],
+    ['a space before a quoted cell', 'Phone, Name\n"415 555 0132", "Ana Reed"'],
     ['a text formula', 'Name,Phone\nAna Reed,="415 555 0132"'],
     ['invisible characters', 'Name,Phone\nAna\u00a0Reed,\u202a415 555 0132\u202c'],
   ])('reads a sheet with %s', (_description, text) => {
@@ -257,6 +258,18 @@ describe('columns', () => {
       {header: 'Imię', meaning: 'unused', sampleValues: ['Ana']},
       {header: 'Poczta', meaning: 'email', sampleValues: ['ana@example.com']},
     ]);
+  });
+
+  it('leaves the label of an unused column unused', () => {
+    expect(getMeanings('Name,Website 1 - Label,Website 1 - Value')).toEqual([
+      'fullName',
+      'unused',
+      'unused',
+    ]);
+  });
+
+  it('keeps a title column in which only a few values are honorifics', () => {
+    expect(getMeanings('Name,Title\nAna,Dr\nBen,Buyer\nCy,Owner')).toEqual(['fullName', 'title']);
   });
 
   it('moves a meaning that only one column can have', () => {

@@ -7,6 +7,9 @@ const PLACEHOLDER_PATTERN = /^(?:[-–—]+|#?N\/A|n\/a|NULL|null|NaN)$/;
 // Some exporters keep leading zeros by writing the formula ="0261".
 const TEXT_FORMULA_PATTERN = /^[=]"([^"]*)"$/;
 
+// A space after the separator makes the parser take the quotation marks as text.
+const PADDED_QUOTES_PATTERN = /^ +"([^"]*)" *$/;
+
 /** Ignores leading apostrophes, so that escaping is reversible. */
 function isEscapeRequired(text: string): boolean {
   const bareText = text.replace(/^'+/, '');
@@ -20,7 +23,7 @@ export function escapeCell(text: string): string {
 
 /** Trims `cell`, reverses escapeCell, and returns an empty string for a placeholder. */
 export function parseCell(cell: string): string {
-  const text = cell.trim();
+  const text = cell.replace(PADDED_QUOTES_PATTERN, '$1').trim();
   if (text === '' || PLACEHOLDER_PATTERN.test(text)) {
     return '';
   }

@@ -22,6 +22,9 @@ interface ParsedProperty extends VCard.Property {
   group?: string;
 }
 
+/** Applies only to the properties that are imported, so a photo can be of any size. */
+const MAX_VALUE_LENGTH = 200_000;
+
 const CARD_END_PATTERN = /^END:VCARD[ \t]*$/im;
 const QUOTED_PRINTABLE_PROPERTY_PATTERN = /^[^:\n]*QUOTED-PRINTABLE[^:\n]*:(?:[^\n]*=[ \t]*\n)+/gim;
 const COMPONENT_PATTERN = /((?:\\;|\\\\|[^;])*);/g;
@@ -65,6 +68,12 @@ function unescapeText(text: string, version: string): string {
 function decodeProperty(property: ParsedProperty, version: string): CardProperty {
   const types = String(property.type ?? '');
   const rawValue = property.valueOf() ?? '';
+  if (rawValue.length > MAX_VALUE_LENGTH) {
+    throw new InputError(
+      `One of its values is longer than ${MAX_VALUE_LENGTH.toLocaleString('en-US')} characters.`,
+    );
+  }
+
   // Version 2.1 can omit "ENCODING=", and vcf then reads the encoding as a type.
   const isQuotedPrintable = /quoted-printable/i.test(`${property.encoding} ${types}`);
   const value = isQuotedPrintable ? decodeQuotedPrintable(rawValue, property.charset) : rawValue;

@@ -161,6 +161,12 @@ describe('files', () => {
     });
   });
 
+  it('skips a card with an oversized value', () => {
+    const {skippedRows} = parseVcards(buildCard([`FN:${'x'.repeat(200_001)}`]), 'US');
+
+    expect(skippedRows[0].reason).toBe('One of its values is longer than 200,000 characters.');
+  });
+
   it('refuses text that holds no card', () => {
     expect(() => parseVcards('BEGIN:VCALENDAR\r\nEND:VCALENDAR', 'US')).toThrow('holds no vCards');
   });
