@@ -26,7 +26,7 @@ export const STRATEGIC_ACCOUNT_CONTACTS = [
     '(757) 555-0161',
   ]),
   buildDraft([
-    'Kwame',
+    'Kofi',
     'Boateng',
     'Director of Procurement',
     'Larkspur Hospitals',
@@ -37,14 +37,14 @@ export const STRATEGIC_ACCOUNT_CONTACTS = [
     'Rosalind',
     'Feld',
     'Head of Vendor Risk',
-    'Granite Mutual',
+    'Oakhurst Mutual',
     'Finance',
     '(757) 555-0163',
   ]),
 ];
 
 export const EMPLOYEE_CONTACT = buildDraft([
-  'Jonas',
+  'Lorenz',
   'Albrecht',
   'IT Architect',
   'Tidewater Ports',

@@ -26,7 +26,7 @@ export const companyStrings = {
   offlineTitle: "You're offline",
   offlineFirstLoad: "Your company's details will appear once you're connected.",
   offlineAdmin: "You're offline. Connect to replace codes, manage members or leave.",
-  offlineMember: "You're offline. Company playbooks and contacts still work.",
+  offlineMember: "You're offline. You can still use company playbooks and contacts.",
   privacyNote:
     'Members see only the contacts and lists that you share. Your notes, history, actions and follow-ups stay private.',
   playbooks: 'Company playbooks',
@@ -35,9 +35,7 @@ export const companyStrings = {
   formatPlaybookCount: (count: number): string =>
     count === 0 ? 'None published yet' : `${formatCount(count, 'playbook')} to share from`,
   formatContactCount: (count: number): string =>
-    count === 0
-      ? 'Share a contact or a list to start'
-      : `${formatCount(count, 'contact')} shared by members`,
+    count === 0 ? 'None shared yet' : `${formatCount(count, 'contact')} shared by members`,
   formatPlaybookCopyNotice: (copyName: string): string =>
     `You're no longer an admin, so your unsynced changes were saved as “${copyName}” in your own playbooks.`,
 };
@@ -105,8 +103,8 @@ export const memberStrings = {
   emptyMessage: 'People appear here once they join your company.',
   seeAll: 'See all',
   save: 'Save role',
-  remove: 'Remove member',
-  removeConfirm: 'Remove',
+  remove: 'Remove',
+  removeLabel: 'Remove member',
   onlyAdmin: "You're the only admin. Make another member an admin before changing your own role.",
   demoteConfirm: 'Change role',
   demoteSelfTitle: 'Stop being an admin?',

@@ -29,11 +29,13 @@ export function CompanyCard({company}: {company: CompanySummary}): ReactElement 
           <Text role="heading" variant="cardTitle" numberOfLines={3}>
             {company.name}
           </Text>
-          <Text variant="secondary">
-            {companyStrings.formatMemberCount(company.members.length)}
-          </Text>
+          <View style={styles.summary}>
+            <RoleBadge role={company.role} />
+            <Text variant="secondary">
+              {companyStrings.formatMemberCount(company.members.length)}
+            </Text>
+          </View>
         </View>
-        <RoleBadge role={company.role} />
       </View>
       <Row
         icon="book-open-page-variant-outline"
@@ -65,5 +67,6 @@ const useStyles = createThemedStyles(colors => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
   },
-  texts: {flex: 1},
+  texts: {flex: 1, gap: spacing.xs},
+  summary: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm},
 }));

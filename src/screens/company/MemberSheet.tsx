@@ -51,7 +51,7 @@ export function MemberSheet({member, isOnlyAdmin, onClose}: MemberSheetProps): R
     const isConfirmed = await requestConfirmation({
       title: memberStrings.formatRemoveTitle(name),
       message: memberStrings.removeMessage,
-      confirmLabel: memberStrings.removeConfirm,
+      confirmLabel: memberStrings.remove,
       isDestructive: true,
     });
     if (isConfirmed) {
@@ -72,6 +72,7 @@ export function MemberSheet({member, isOnlyAdmin, onClose}: MemberSheetProps): R
             <Button
               variant="danger"
               label={memberStrings.remove}
+              accessibilityLabel={memberStrings.removeLabel}
               isBusy={removal.isPending}
               isDisabled={isLocked || roleChange.isPending}
               onPress={handleRemove}
