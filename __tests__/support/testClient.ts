@@ -53,7 +53,11 @@ export async function disconnectFirebase(firebase: FirebaseClient) {
 /** Runs a complete sync cycle on each of `contexts`, in order. */
 export async function syncClients(...contexts: ServiceContext[]) {
   for (const context of contexts) {
-    await waitUntil(context.sync.syncNow);
+    await waitUntil(context.sync.syncNow).catch(cause => {
+      throw new Error(`No sync cycle completed: ${JSON.stringify(context.sync.getStatus())}`, {
+        cause,
+      });
+    });
   }
 }
 

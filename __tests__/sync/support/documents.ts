@@ -1,10 +1,17 @@
 import type {CollectionName, Contact} from '@pitchfolio/domain';
 import {findDocument, selectDocuments} from '../../../src/database/documents';
 import {type DocumentChanges, insertDocuments, updateDocument} from '../../../src/database/writes';
+import type {DeviceContactRecord} from '../../../src/platform';
 import {buildContact} from '../../../src/services/contacts/buildContact';
 import type {ServiceContext} from '../../../src/services/context';
+import {importDeviceContacts} from '../../../src/services/deviceContacts/importDeviceContacts';
 import {createTestAccount} from '../../support/server';
-import {createTestClient, syncClients, type TestClientOptions} from '../../support/testClient';
+import {
+  createTestClient,
+  syncClients,
+  type TestClient,
+  type TestClientOptions,
+} from '../../support/testClient';
 import {buildTestDraft, insertTestContact} from '../../support/testContext';
 
 export function readLocalDocuments<Name extends CollectionName>(
@@ -52,4 +59,23 @@ export async function createTwoPhones(
   await syncClients(firstPhone);
   const secondPhone = await createTestClient(account);
   return {account, firstPhone, secondPhone, contact};
+}
+
+/** Address book records that each have their own mobile number. */
+export function buildDeviceRecords(recordCount: number, recordIdPrefix = '') {
+  return Array.from({length: recordCount}, (_, index) => ({
+    recordId: `${recordIdPrefix}${index}`,
+    firstName: `Person ${index}`,
+    lastName: 'Reed',
+    org: '',
+    title: '',
+    phones: [{label: 'mobile', rawText: `+1415555${1000 + index}`}],
+    emails: [],
+  }));
+}
+
+export function importAddressBook(phone: TestClient, records: DeviceContactRecord[]) {
+  phone.adapters.deviceContacts.setPermission('granted');
+  phone.adapters.deviceContacts.setRecords(records);
+  return importDeviceContacts(phone, 'all');
 }

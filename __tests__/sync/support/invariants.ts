@@ -105,7 +105,9 @@ export function findDanglingReferences(data: AccountData) {
       [...data[name]].filter(record => !isCard(record.contactId)),
     ),
     ...data.shares.filter(share => !findCard(data, share.contactId)),
-    ...data.lists.filter(list => !list.memberIds.every(isCard)),
+    ...data.lists.filter(list =>
+      list.memberIds.some(id => !list.memberIds.includes(findCard(data, id)?.id ?? '')),
+    ),
   ];
 }
 

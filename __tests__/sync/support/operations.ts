@@ -94,10 +94,17 @@ export const OPERATIONS = {
     cardIds.forEach(id => log.deletedIds.add(id));
   },
 
-  async undoMerge({phone, choice}: OperationInput) {
+  async undoMerge({phone, log, choice}: OperationInput) {
     const merge = selectItem(await readLocalDocuments(phone, 'merges', 'mergedAt'), choice);
     if (merge) {
+      const listsBefore = await readLocalDocuments(phone, 'lists');
       await undoMerge(phone, merge.id);
+      // An undo removes the survivor from the lists that it joined through the merge.
+      for (const list of await readLocalDocuments(phone, 'lists')) {
+        const memberIdsBefore = listsBefore.find(({id}) => id === list.id)?.memberIds ?? [];
+        const removedIds = memberIdsBefore.filter(id => !list.memberIds.includes(id));
+        log.removedMemberships.push(...removedIds.map(contactId => ({listId: list.id, contactId})));
+      }
     }
   },
 
@@ -125,12 +132,11 @@ export const OPERATIONS = {
     }
   },
 
-  async removeFromList({phone, log, choice}: OperationInput) {
+  async removeFromList({phone, log, choice, contact}: OperationInput) {
     const list = selectItem(await readLocalDocuments(phone, 'lists', 'name'), choice);
-    const contactId = list && selectItem(list.memberIds, choice);
-    if (list && contactId) {
-      await removeListMembers(phone, list.id, [contactId]);
-      log.removedMemberships.push({listId: list.id, contactId});
+    if (list?.memberIds.includes(contact.id)) {
+      await removeListMembers(phone, list.id, [contact.id]);
+      log.removedMemberships.push({listId: list.id, contactId: contact.id});
     }
   },
 

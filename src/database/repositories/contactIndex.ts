@@ -12,9 +12,9 @@ import {IN_LIST} from '../documents';
 import {UPDATE_CONTACT_ACTIVITY} from '../schema/history';
 
 function buildIndexRow(contact: Contact): SqlValue[] {
+  const validEmailCount = contact.emails.filter(email => isValidEmailAddress(email.address)).length;
   const hasInvalidDetail =
-    contact.phones.some(phone => !phone.e164) ||
-    contact.emails.some(email => !isValidEmailAddress(email.address));
+    contact.phones.some(phone => !phone.e164) || validEmailCount < contact.emails.length;
   return [
     contact.id,
     contact.ownerId,
@@ -23,6 +23,7 @@ function buildIndexRow(contact: Contact): SqlValue[] {
     contact.industry ? foldText(contact.industry) : null,
     Number(contact.sharedWithCompany),
     Number(hasInvalidDetail),
+    Number(!contact.isOptedOut && validEmailCount > 0),
     contact.createdAt,
   ];
 }
@@ -53,9 +54,9 @@ export async function storeContactIndexRows(
   await transaction.write(
     'contactIndex',
     `INSERT INTO contactIndex (contactId, ownerId, sortKey, searchText, industryKey, isShared,
-       hasInvalidDetail, createdAt, lastActivityAt)
+       hasInvalidDetail, isEmailable, createdAt, lastActivityAt)
      SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5,
-       value ->> 6, value ->> 7, value ->> 7
+       value ->> 6, value ->> 7, value ->> 8, value ->> 8
      FROM json_each(?)`,
     [JSON.stringify(visibleContacts.map(buildIndexRow))],
   );

@@ -18,6 +18,7 @@ export const CONTACTS_SCHEMA: string[] = [
     industryKey TEXT,
     isShared INTEGER NOT NULL,
     hasInvalidDetail INTEGER NOT NULL,
+    isEmailable INTEGER NOT NULL,
     createdAt INTEGER NOT NULL,
     lastActivityAt INTEGER NOT NULL,
     lastContactedAt INTEGER

@@ -1,6 +1,7 @@
 import {InputError, MAX_LIST_MEMBER_COUNT} from '@pitchfolio/domain';
 import {listStrings} from '../../constants/strings/lists';
 import {findDocuments, getDocument} from '../../database/documents';
+import {listContactIdsWithAbsorbed} from '../../database/repositories/contactDependents';
 import {getSurvivingContact} from '../../database/repositories/contacts';
 import {updateDocuments} from '../../database/writes';
 import {updateContactSharing} from '../company/updateContactSharing';
@@ -39,8 +40,9 @@ export async function removeListMembers(
   listId: string,
   contactIds: string[],
 ): Promise<void> {
-  const removedIds = new Set(contactIds);
   await context.database.runTransaction(async transaction => {
+    // An absorbed contact that stayed a member would bring its survivor back into the list.
+    const removedIds = new Set(await listContactIdsWithAbsorbed(transaction, contactIds));
     const list = await getDocument(transaction, 'lists', listId);
     const memberIds = list.memberIds.filter(id => !removedIds.has(id));
     await updateDocuments(transaction, 'lists', [{document: list, changes: {memberIds}}]);

@@ -57,11 +57,26 @@ export function createSessionManager(dependencies: AccountDependencies): Session
     account = null;
   }
 
+  // The stored identity goes last, so that an interrupted erasure can be repeated.
+  async function eraseStoredAccount(): Promise<void> {
+    const identity = await readStoredIdentity();
+    if (identity) {
+      await adapters.notifications.cancelAllNotifications();
+      await adapters.files.deleteCachedFiles();
+      await adapters.sqlite.deleteDatabase(getDatabaseFileName(identity.userId));
+      await adapters.settingsStorage.clear();
+    }
+  }
+
   async function switchToAccount(identity: AccountIdentity): Promise<void> {
     if (account?.context.userId === identity.userId) {
       return;
     }
     await closeAccount();
+    // Without a sign-out, the user id changes only when a deleted account's address signs up again.
+    if ((await readStoredIdentity())?.userId !== identity.userId) {
+      await eraseStoredAccount();
+    }
     await adapters.settingsStorage.setItem(IDENTITY_KEY, JSON.stringify(identity));
     account = await openAccount(dependencies, identity.userId);
     setSession({state: 'open', context: account.context, email: identity.email});
@@ -83,17 +98,10 @@ export function createSessionManager(dependencies: AccountDependencies): Session
     }
   }
 
-  // The stored identity goes last, so that an interrupted sign-out can be repeated.
-  async function eraseAccount(): Promise<void> {
-    const identity = await readStoredIdentity();
+  async function signOutAndErase(): Promise<void> {
     await closeAccount();
     await endAuthSession(firebase);
-    await adapters.notifications.cancelAllNotifications();
-    await adapters.files.deleteCachedFiles();
-    if (identity) {
-      await adapters.sqlite.deleteDatabase(getDatabaseFileName(identity.userId));
-    }
-    await adapters.settingsStorage.clear();
+    await eraseStoredAccount();
     setSession({state: 'signedOut'});
   }
 
@@ -107,6 +115,6 @@ export function createSessionManager(dependencies: AccountDependencies): Session
         unsubscribeFromIdentity = undefined;
         return closeAccount();
       }),
-    signOutAndErase: () => enqueueTransition(eraseAccount),
+    signOutAndErase: () => enqueueTransition(signOutAndErase),
   };
 }
