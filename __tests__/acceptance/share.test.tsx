@@ -1,0 +1,212 @@
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {DeviceEventEmitter} from 'react-native';
+import {scheduleFollowUp} from '../../src/services/followUps/scheduleFollowUp';
+import {openComposer, renderComposer, waitForMessage} from '../support/composer';
+import {
+  countSmtpAttempts,
+  createUniqueAddress,
+  listMessages,
+  scriptSmtpReplies,
+} from '../support/mailbox';
+import {openTab, pressButton, pressControl, typeText} from '../support/renderApp';
+import {readServerDocuments} from '../support/server';
+import {waitUntil} from '../support/waitUntil';
+
+const DEMO_TEXT = 'Hi Ana, here is the demo.\nhttps://video.example/demo';
+
+async function openQueuedShare() {
+  await openTab('Dashboard');
+  await pressButton('1 email queued');
+  await pressButton(/^Ana/);
+}
+
+it('check 4: emails an item with the first name, and records the share and its history', async () => {
+  const startTime = Date.now();
+  const {account, address} = await renderComposer();
+
+  await pressButton(/^Short demo/);
+  const sendButton = await screen.findByRole('button', {name: 'Send email'});
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('Hi Ana, here is the demo.');
+  fireEvent.press(sendButton);
+  fireEvent.press(sendButton);
+
+  await screen.findByText('Email sent to Ana Reed');
+  expect(await listMessages(address)).toMatchObject([
+    {subject: "A demo for St Anne's", text: expect.stringContaining(DEMO_TEXT)},
+  ]);
+  const shares = await readServerDocuments('shares', account.userId);
+  expect(shares).toMatchObject([{status: 'sent', address, finalText: DEMO_TEXT}]);
+  expect(shares[0].sentAt).toBeGreaterThan(startTime);
+  expect(await readServerDocuments('history', account.userId)).toMatchObject([
+    {type: 'share', refId: shares[0].id, at: shares[0].createdAt},
+  ]);
+});
+
+it('check 12: queues an email to a contact added offline, and sends it after a restart', async () => {
+  const app = await renderComposer();
+  const address = createUniqueAddress('ben');
+  app.adapters.network.setOnline(false);
+  await pressButton('Back');
+  await pressButton('Add');
+  await typeText('First name', 'Ben');
+  await typeText('Company', 'Acme');
+  await typeText('Email 1', address);
+  await pressButton('Save');
+
+  await pressButton('Share with Ben');
+  await pressButton('Playbook: Any trade');
+  await pressControl('radio', /^Clinics/);
+  await pressButton(/^Short demo/);
+  await pressButton('Send email');
+  await screen.findByText("Email queued. It will be sent when you're back online.");
+  await app.restart();
+
+  expect(await screen.findByText('Queued')).toBeOnTheScreen();
+  expect(await countSmtpAttempts(address)).toBe(0);
+  app.adapters.network.setOnline(true);
+  await screen.findByText('Email sent to Ben');
+  expect(await listMessages(address)).toMatchObject([{text: expect.stringContaining('Hi Ben')}]);
+});
+
+it("explains why an unconfirmed sender's email waits, and cancels it", async () => {
+  const {account, address} = await renderComposer({isEmailConfirmed: false});
+  await pressButton(/^Short demo/);
+  await pressButton('Send email');
+  await openQueuedShare();
+  await screen.findByText('It will be sent once you confirm your email address.');
+
+  await pressButton('Cancel email');
+  await pressButton("Don't send");
+
+  expect(await screen.findByText('Nothing is waiting')).toBeOnTheScreen();
+  await waitUntil(async () => (await readServerDocuments('shares', account.userId))[0]?.isDeleted);
+  expect(await countSmtpAttempts(address)).toBe(0);
+});
+
+it('announces a bounce, and asks before the address is used again', async () => {
+  const {address} = await renderComposer();
+  await scriptSmtpReplies(address, [{action: 'refuseRecipient', code: 550, text: '5.1.1 Unknown'}]);
+  await pressButton(/^Short demo/);
+  await pressButton('Send email');
+
+  await screen.findByText("Your email to Ana Reed wasn't delivered.");
+  await pressButton('View');
+  await screen.findByText(/^It bounced/);
+  await pressButton('Edit and resend');
+  await pressControl('radio', 'Email');
+  await screen.findByText('Bounced');
+  await pressButton('Send email');
+  await screen.findByText('This address bounced');
+  await pressButton('Cancel');
+  await pressButton('Back');
+  await pressButton('Retry');
+  await pressButton('Email anyway');
+
+  expect(await screen.findByText('Sent')).toBeOnTheScreen();
+  expect(await listMessages(address)).toHaveLength(1);
+});
+
+it('opens a text in Messages, then suggests the next item and the same channel', async () => {
+  const {adapters} = await renderComposer();
+  await pressButton(/^Short demo/);
+  await pressControl('radio', 'Text message');
+  await screen.findByText('52 characters · 1 text');
+  await pressButton('To: (415) 555-0132');
+  expect(await screen.findByRole('radio', {name: /^555-01/})).toBeDisabled();
+  await pressButton('Close');
+
+  await pressButton('Open in Messages');
+
+  await screen.findByText('Opened in Messages');
+  expect(adapters.handOff.getHandOffs()).toEqual([
+    {type: 'sms', e164: '+14155550132', text: DEMO_TEXT},
+  ]);
+  await openComposer();
+  expect(await screen.findByRole('button', {name: /^Slides/})).toHaveTextContent(/Next/);
+  await pressButton(/Demo video · Sent \d/);
+  expect(await screen.findByText(/^You sent Ana this item on/)).toBeOnTheScreen();
+  expect(screen.getByRole('radio', {name: 'Text message'})).toBeChecked();
+});
+
+it('asks for a missing address and link, and names the blank fields before sending', async () => {
+  const {account, address} = await renderComposer({contact: {emails: [], phones: []}});
+  await pressButton(/^Slides/);
+
+  await pressButton('Send email');
+  await typeText('Email address', address);
+  await pressButton('Save');
+  await screen.findByRole('button', {name: `To: ${address}`});
+  await pressButton('Send email');
+  await typeText('Link', 'decks.example/slides');
+  await pressButton('Save');
+  await pressButton('Send email');
+  await screen.findByText('Check this message');
+  expect(screen.getByText(/no value: Job title.*no such field: \{\{city\}\}/)).toBeOnTheScreen();
+  await pressButton('Send anyway');
+
+  expect((await waitForMessage(address)).text).toContain('For a  in\nhttps://decks.example/slides');
+  expect(await readServerDocuments('playbookItems', account.userId)).toContainEqual(
+    expect.objectContaining({title: 'Slides', mediaUrl: 'https://decks.example/slides'}),
+  );
+});
+
+it('keeps a draft and the copy choice across a restart, and asks before replacing edits', async () => {
+  const app = await renderComposer();
+  await pressButton(/^Short demo/);
+  await typeText('Message', 'My own words');
+  await pressControl('checkbox', 'Send me a copy');
+  await pressButton('Back');
+  await openComposer();
+  await screen.findByDisplayValue('My own words');
+
+  await app.restart();
+  await openComposer();
+  await pressButton('Item: Short demo');
+  await pressButton(/^Slides/);
+  await pressButton('Keep my edits');
+
+  expect(await screen.findByLabelText('Message')).toHaveDisplayValue('My own words');
+  expect(screen.getByRole('checkbox', {name: 'Send me a copy'})).toBeChecked();
+});
+
+it('says which follow-up the switch replaces, and sets the new one as it sends', async () => {
+  const dueAt = Date.now() + 30 * 24 * 60 * 60 * 1000;
+  const {account, address} = await renderComposer({
+    prepare: (client, contact) => scheduleFollowUp(client, contact.id, {dueAt, note: 'Old'}),
+  });
+  await pressButton(/^Short demo/);
+
+  await pressControl('switch', 'Follow up in 3 days');
+  await screen.findByText(/^Replaces: /);
+  await pressButton('Send email');
+
+  await waitForMessage(address);
+  const followUps = await readServerDocuments('followUps', account.userId);
+  expect(followUps.map(({state, note}) => `${state} ${note}`).sort()).toEqual([
+    'reset Old',
+    'scheduled null',
+  ]);
+});
+
+it('offers only Copy text for a contact marked "Do not contact"', async () => {
+  const {adapters} = await renderComposer({contact: {isOptedOut: true}});
+  await pressButton(/^Short demo/);
+
+  await pressButton('Copy text');
+
+  expect(screen.getByRole('button', {name: 'Send email'})).toBeDisabled();
+  expect(adapters.clipboard.getText()).toBe(DEMO_TEXT);
+});
+
+it('gives the room of the selectors to the message while the keyboard is open', async () => {
+  await renderComposer();
+  await pressButton(/^Short demo/);
+  const itemSelector = await screen.findByRole('button', {name: 'Item: Short demo'});
+
+  act(() => DeviceEventEmitter.emit('keyboardDidShow', {endCoordinates: {height: 253}}));
+  expect(itemSelector).not.toBeOnTheScreen();
+  expect(screen.getByRole('button', {name: 'Send email'})).toBeOnTheScreen();
+
+  act(() => DeviceEventEmitter.emit('keyboardDidHide', {}));
+  expect(screen.getByRole('button', {name: 'Item: Short demo'})).toBeOnTheScreen();
+});
