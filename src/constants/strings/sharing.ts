@@ -1,9 +1,19 @@
-import type {Channel, PersonaliseFailureReason, RewriteTone, SmsLength} from '@pitchfolio/domain';
+import {
+  type Channel,
+  MAX_COUNTED_SMS_SEGMENTS,
+  type PersonaliseFailureReason,
+  type RewriteTone,
+  type SmsLength,
+} from '@pitchfolio/domain';
 import {formatCount, joinParts} from '../../utils/formatText';
 
 /** "113 characters · 1 text" */
 export function formatSmsLength({characterCount, segmentCount}: SmsLength): string {
-  return joinParts(formatCount(characterCount, 'character'), formatCount(segmentCount, 'text'));
+  const segments =
+    segmentCount === null
+      ? `over ${MAX_COUNTED_SMS_SEGMENTS} texts`
+      : formatCount(segmentCount, 'text');
+  return joinParts(formatCount(characterCount, 'character'), segments);
 }
 
 export const CHANNEL_LABELS: Record<Channel, string> = {sms: 'Text message', email: 'Email'};
