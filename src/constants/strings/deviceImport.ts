@@ -54,8 +54,8 @@ export const deviceImportStrings = {
   deniedBanner:
     'Contacts access is off. To import and update from your phone, allow it in settings.',
   limitedBanner: 'Pitchfolio only sees the contacts you picked. You can allow more in settings.',
-  emptyTitle: 'No contacts on this phone',
-  emptyMessage: 'Pitchfolio found nobody in your phone’s address book.',
+  emptyTitle: 'No contacts to import',
+  emptyMessage: 'Your phone’s address book has nobody that Pitchfolio can see.',
   noMatchTitle: 'No matching contacts',
   noMatchMessage: 'Try part of a name, company, email address or phone number.',
   selectionTitle: 'On your phone',

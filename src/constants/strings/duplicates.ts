@@ -47,7 +47,7 @@ export const duplicateStrings = {
   exposureTitle: 'Show both to your company?',
   exposureMessage:
     'One of these contacts is private. After merging, employees and partners of your company will see the details of both.',
-  keepAllTitle: 'Keep all of these separate?',
+  keepAllTitle: 'Keep all separate?',
   keptSeparate: 'Kept separate. They won’t be suggested again.',
   mergeUndone: 'Merge undone. These contacts will stay separate.',
   valueLimitError: VALUE_LIMIT_MESSAGE,
@@ -55,7 +55,7 @@ export const duplicateStrings = {
   alreadyUndoneError: 'This merge has already been undone.',
   undoExpiredError: `A merge can only be undone for ${UNDO_PERIOD_DAYS} days.`,
   formatKeepAllMessage: (pairCount: number): string =>
-    `All ${formatNumber(pairCount)} pairs stay as separate contacts and won’t be suggested again.`,
+    `These ${formatNumber(pairCount)} pairs stay as separate contacts and won’t be suggested again.`,
   formatDaysLeft: (dayCount: number): string => `${formatCount(dayCount, 'day')} left`,
   formatMoreValues: (valueCount: number): string => `and ${valueCount} more`,
   formatPairAction: (action: string, firstName: string, secondName: string): string =>

@@ -1,6 +1,6 @@
 import type {Merge} from '@pitchfolio/domain';
 import type {Queryable} from '../database';
-import {selectCount, selectDocuments} from '../documents';
+import {IN_LIST, selectCount, selectDocuments} from '../documents';
 import {buildPage, type Page, PAGE_SIZE} from '../pages';
 
 export type MergeCursor = Pick<Merge, 'mergedAt' | 'id'>;
@@ -26,6 +26,14 @@ export async function findMerge(
 
 export function listMergesBySurvivor(source: Queryable, survivorId: string): Promise<Merge[]> {
   return selectDocuments(source, 'merges', 'WHERE survivorId = ?', [survivorId]);
+}
+
+export function listMergesOfContacts(source: Queryable, contactIds: string[]): Promise<Merge[]> {
+  const idsJson = JSON.stringify(contactIds);
+  return selectDocuments(source, 'merges', `WHERE survivorId ${IN_LIST} OR absorbedId ${IN_LIST}`, [
+    idsJson,
+    idsJson,
+  ]);
 }
 
 /** Returns the merges after `minTime` that have not been undone, newest first. */

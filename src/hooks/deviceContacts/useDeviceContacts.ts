@@ -44,13 +44,20 @@ export function useDeviceContactsStatus(): DeviceContactsStatus | undefined {
   return data;
 }
 
-/** Reads the address book once for each mount of the calling component. */
+/** Reads the address book on mount, and on each return to the app, which can bring more access. */
 export function useDeviceContactOptions(): UseQueryResult<DeviceContactOption[]> {
-  return useDatabaseQuery({
+  const {foreground} = useServiceContext().adapters;
+  const query = useDatabaseQuery({
     key: ['deviceContactOptions', useId()],
     tables: [],
     read: listDeviceContactOptions,
   });
+  const {refetch} = query;
+  useEffect(
+    () => foreground.subscribe(isInForeground => isInForeground && refetch()),
+    [foreground, refetch],
+  );
+  return query;
 }
 
 export function useDeviceImport(): ContactImport<DeviceImportScope, DeviceImportResult> {

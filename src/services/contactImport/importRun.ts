@@ -8,6 +8,7 @@ import {buildContact} from '../contacts/buildContact';
 import type {ServiceContext} from '../context';
 import {
   checkQueuedContacts,
+  getSuspensionCount,
   mergeDuplicates,
   suspendDuplicateDetection,
 } from '../duplicates/mergeDuplicates';
@@ -15,7 +16,7 @@ import {reportError} from '../reportError';
 import {findExistingContacts} from './findExistingContacts';
 
 export interface ImportProgress {
-  phase: 'storing' | 'merging';
+  phase: 'reading' | 'storing' | 'merging';
   completedCount: number;
   totalCount: number;
 }
@@ -142,10 +143,9 @@ export async function runImport(
   try {
     return await suspendDuplicateDetection(context, async () => {
       await storeContacts(run);
-      const merges = await checkQueuedContacts(context, {
-        signal: run.signal,
-        onProgress: reportCheckedCount,
-      });
+      // Of two overlapping imports, the one that ends last checks the contacts of both.
+      const isCancelled = (): boolean => run.signal?.aborted || getSuspensionCount(context) > 1;
+      const merges = await checkQueuedContacts(context, isCancelled, reportCheckedCount);
       return {result: buildResult(run, merges), merges};
     });
   } finally {

@@ -7,18 +7,24 @@ import {
   revertDetailChange,
 } from '@pitchfolio/domain';
 import type {Transaction} from '../../database/database';
+import {listContactIdsWithAbsorbed} from '../../database/repositories/contactDependents';
 import {findScheduledFollowUp} from '../../database/repositories/followUps';
-import {findMerge, listMergesBySurvivor} from '../../database/repositories/merges';
+import {
+  findMerge,
+  listMergesBySurvivor,
+  listMergesOfContacts,
+} from '../../database/repositories/merges';
 import {listDirectlyAbsorbedContacts} from '../../database/repositories/mergeTrees';
 import {enqueueReconciliation} from '../../database/repositories/reconciliationQueue';
 import {updateDocument, updateDocuments} from '../../database/writes';
 import type {ServiceContext} from '../context';
-import {intersectIds, subtractIds} from './idSets';
-import {getListIds, replaceListMember} from './listMembership';
+import {subtractIds} from './idSets';
+import {removeSurvivorFromLists} from './listMembership';
 import {placeRecords, RECORD_CHUNK_SIZE, restoreFollowUps} from './recordPlacement';
 
 /** What a detached contact takes from a survivor, unless the survivor has it from elsewhere. */
 interface Withdrawal {
+  contactId: string;
   change: DetailChange;
   listIds: string[];
 }
@@ -78,22 +84,26 @@ async function applyWithdrawal(
   const details = revertDetails(survivor);
   const mergedDetails = survivor.mergedDetails && revertDetails(survivor.mergedDetails);
   await updateDocument(transaction, 'contacts', survivor.id, {...details, mergedDetails});
+  const inheritedListIds = subtractIds(
+    listIds,
+    siblingMerges.flatMap(({absorbedListIds}) => absorbedListIds),
+  );
+  await removeSurvivorFromLists(transaction, inheritedListIds, survivor.id, withdrawal.contactId);
   return {
+    ...withdrawal,
     change: {from: getContactDetails(survivor), to: details},
-    listIds: subtractIds(
-      listIds,
-      siblingMerges.flatMap(({absorbedListIds}) => absorbedListIds),
-    ),
+    listIds: inheritedListIds,
   };
 }
 
-/** Takes the values of `merge` out of each of `survivors`. Returns the lists that the root leaves. */
+/** Takes the values and lists that `merge` brought out of each of `survivors`. */
 async function revertMerge(
   transaction: Transaction,
   merge: Merge,
   survivors: Contact[],
-): Promise<string[]> {
+): Promise<void> {
   let withdrawal = await applyWithdrawal(transaction, survivors[0], merge, [merge.survivorBefore], {
+    contactId: merge.absorbedId,
     change: {from: merge.survivorAfter, to: merge.survivorBefore},
     listIds: merge.absorbedListIds,
   });
@@ -102,7 +112,7 @@ async function revertMerge(
     const outerMerge = await findMerge(transaction, survivors[index].id, survivors[index - 1].id);
     if (!outerMerge) {
       // Without its snapshot, this survivor's own values are unknown, so it keeps all of them.
-      return [];
+      return;
     }
     const {change, listIds} = withdrawal;
     const ownSources = [outerMerge.survivorBefore, change.to];
@@ -119,20 +129,6 @@ async function revertMerge(
       withdrawal,
     );
   }
-  return withdrawal.listIds;
-}
-
-async function listResetFollowUpIds(
-  transaction: Transaction,
-  survivors: Contact[],
-): Promise<string[]> {
-  const followUpIds: string[] = [];
-  for (const survivor of survivors) {
-    const merges = await listMergesBySurvivor(transaction, survivor.id);
-    const currentMerges = merges.filter(merge => survivor.mergedFrom.includes(merge.absorbedId));
-    followUpIds.push(...currentMerges.flatMap(merge => merge.resetFollowUpIds));
-  }
-  return followUpIds;
 }
 
 /**
@@ -150,17 +146,7 @@ export async function detachContact(
   const merge = await findMerge(transaction, survivor.id, absorbed.id);
 
   if (merge) {
-    // A list that the merged contact has since left gets neither contact back.
-    const listIds = intersectIds(
-      merge.absorbedListIds,
-      await getListIds(context, transaction, root.id),
-    );
-    const withdrawnListIds = intersectIds(
-      listIds,
-      await revertMerge(transaction, merge, survivors),
-    );
-    await replaceListMember(transaction, withdrawnListIds, root.id, absorbed.id);
-    await replaceListMember(transaction, subtractIds(listIds, withdrawnListIds), null, absorbed.id);
+    await revertMerge(transaction, merge, survivors);
   }
 
   await updateDocument(transaction, 'contacts', survivor.id, {
@@ -172,11 +158,14 @@ export async function detachContact(
   });
 
   // The scheduled follow-up that is about to move may have displaced those of other merges too.
-  const resetFollowUpIds = (await findScheduledFollowUp(transaction, root.id))
-    ? await listResetFollowUpIds(transaction, survivors)
-    : (merge?.resetFollowUpIds ?? []);
+  const resettingMerges = (await findScheduledFollowUp(transaction, root.id))
+    ? await listMergesOfContacts(
+        transaction,
+        await listContactIdsWithAbsorbed(transaction, [root.id, absorbed.id]),
+      )
+    : [merge].filter(candidate => candidate !== null);
   const {recordCount} = await placeRecords(context, transaction, [root.id]);
-  await restoreFollowUps(transaction, resetFollowUpIds);
+  await restoreFollowUps(transaction, resettingMerges);
   if (recordCount === RECORD_CHUNK_SIZE) {
     await enqueueReconciliation(transaction, [root.id]);
   }

@@ -5,7 +5,3 @@ export function uniteIds(ids: string[], addedIds: string[]): string[] {
 export function subtractIds(ids: string[], removedIds: string[]): string[] {
   return ids.filter(id => !removedIds.includes(id));
 }
-
-export function intersectIds(ids: string[], otherIds: string[]): string[] {
-  return ids.filter(id => otherIds.includes(id));
-}

@@ -4,6 +4,7 @@ import {findDocuments} from '../../database/documents';
 import {listDependentLists} from '../../database/repositories/contactDependents';
 import {updateDocuments, WRITE_CHUNK_SIZE} from '../../database/writes';
 import type {ServiceContext} from '../context';
+import {subtractIds, uniteIds} from './idSets';
 
 export async function getListIds(
   context: ServiceContext,
@@ -14,21 +15,48 @@ export async function getListIds(
   return lists.map(list => list.id).sort();
 }
 
-/** In each of `listIds` that still exists, removes `removedId` and adds `addedId` if it fits. */
-export async function replaceListMember(
+/**
+ * Adds `survivorId` to the lists with `listIds`. `absorbedId` stays in them, hidden, so that it is
+ * still a member however the merge ends. Only in a full list does the survivor replace it.
+ */
+export async function addSurvivorToLists(
   transaction: Transaction,
   listIds: string[],
-  removedId: string | null,
-  addedId: string,
+  survivorId: string,
+  absorbedId: string,
 ): Promise<void> {
   const lists = await findDocuments(transaction, 'lists', listIds);
   await updateDocuments(
     transaction,
     'lists',
     lists.map(list => {
-      const memberIds = list.memberIds.filter(id => id !== removedId);
-      const canAdd = !memberIds.includes(addedId) && memberIds.length < MAX_LIST_MEMBER_COUNT;
-      return {document: list, changes: {memberIds: canAdd ? [...memberIds, addedId] : memberIds}};
+      const memberIds = uniteIds(list.memberIds, [survivorId]);
+      const removedIds = memberIds.length > MAX_LIST_MEMBER_COUNT ? [absorbedId] : [];
+      return {document: list, changes: {memberIds: subtractIds(memberIds, removedIds)}};
     }),
+  );
+}
+
+/** Reverses addSurvivorToLists. */
+export async function removeSurvivorFromLists(
+  transaction: Transaction,
+  listIds: string[],
+  survivorId: string,
+  absorbedId: string,
+): Promise<void> {
+  const lists = await findDocuments(transaction, 'lists', listIds);
+  // Otherwise the user has removed the merged contact since, and may have added the survivor anew.
+  const inheritedLists = lists.filter(
+    ({memberIds}) =>
+      memberIds.includes(survivorId) &&
+      (memberIds.includes(absorbedId) || memberIds.length === MAX_LIST_MEMBER_COUNT),
+  );
+  await updateDocuments(
+    transaction,
+    'lists',
+    inheritedLists.map(list => ({
+      document: list,
+      changes: {memberIds: uniteIds(subtractIds(list.memberIds, [survivorId]), [absorbedId])},
+    })),
   );
 }

@@ -17,7 +17,7 @@ import {hashText} from '../../utils/hashText';
 import type {ServiceContext} from '../context';
 import {buildHistoryItem} from '../history/historyItems';
 import {uniteIds} from './idSets';
-import {getListIds, replaceListMember} from './listMembership';
+import {addSurvivorToLists, getListIds} from './listMembership';
 import {placeRecords, RECORD_CHUNK_SIZE} from './recordPlacement';
 
 export interface MergeOutcome {
@@ -90,7 +90,7 @@ export async function mergeContactPair(
 
   const survivorListIds = await getListIds(context, transaction, survivor.id);
   const absorbedListIds = await getListIds(context, transaction, absorbed.id);
-  await replaceListMember(transaction, absorbedListIds, absorbed.id, survivor.id);
+  await addSurvivorToLists(transaction, absorbedListIds, survivor.id, absorbed.id);
 
   const {recordCount, resetFollowUpIds} = await placeRecords(context, transaction, [absorbed.id]);
   const hasRemainingRecords = recordCount === RECORD_CHUNK_SIZE;
@@ -109,7 +109,7 @@ export async function mergeContactPair(
     absorbedListIds,
     resetFollowUpIds,
     assignedContactIds: [survivor, absorbed]
-      .filter(contact => contact.isDirectlyAssigned)
+      .filter(contact => contact.isDirectlyAssigned && contact.sharedWithCompany)
       .map(contact => contact.id),
     mergedAt: context.adapters.clock.getTime(),
   });

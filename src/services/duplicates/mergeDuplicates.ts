@@ -10,6 +10,10 @@ import {completeMerge} from './completeMerge';
 
 const suspensionCounts = new WeakMap<Database, number>();
 
+export function getSuspensionCount({database}: ServiceContext): number {
+  return suspensionCounts.get(database) ?? 0;
+}
+
 /** Dequeues the next batch's contacts that match nobody, which are most, and returns the others. */
 function takeNextBatch(database: Database): Promise<{batchSize: number; matchedIds: Set<string>}> {
   return database.runTransaction(async transaction => {
@@ -27,20 +31,24 @@ function takeNextBatch(database: Database): Promise<{batchSize: number; matchedI
   });
 }
 
-/** Checks every queued contact, and returns the merges that it made. */
+/** Checks queued contacts until none is left or `isCancelled`, and returns the merges that it made. */
 export async function checkQueuedContacts(
   context: ServiceContext,
-  {onProgress, signal}: {onProgress?(checkedCount: number): void; signal?: AbortSignal} = {},
+  isCancelled: () => boolean,
+  onProgress?: (checkedCount: number) => void,
 ): Promise<Merge[]> {
   const merges: Merge[] = [];
   let checkedCount = 0;
 
-  while (!signal?.aborted) {
+  while (!isCancelled()) {
     const {batchSize, matchedIds} = await takeNextBatch(context.database);
     if (batchSize === 0) {
       break;
     }
     for (const contactId of matchedIds) {
+      if (isCancelled()) {
+        return merges;
+      }
       const outcome = await context.database.runTransaction(transaction =>
         checkContact(context, transaction, contactId),
       );
@@ -69,10 +77,10 @@ export function showMergeNotice(context: ServiceContext, merges: Merge[]): void 
 
 /** Checks the contacts that changed since the last check, and tells the user of any merge. */
 export async function mergeDuplicates(context: ServiceContext): Promise<Merge[]> {
-  if (!context.sync.getStatus().isRestored || suspensionCounts.get(context.database)) {
+  if (!context.sync.getStatus().isRestored) {
     return [];
   }
-  const merges = await checkQueuedContacts(context);
+  const merges = await checkQueuedContacts(context, () => getSuspensionCount(context) > 0);
   showMergeNotice(context, merges);
   return merges;
 }
@@ -82,15 +90,13 @@ export async function mergeDuplicates(context: ServiceContext): Promise<Merge[]>
  * because two colleagues can look like duplicates until a third arrives.
  */
 export async function suspendDuplicateDetection<Result>(
-  {database}: ServiceContext,
+  context: ServiceContext,
   work: () => Promise<Result>,
 ): Promise<Result> {
-  const addSuspensions = (count: number): unknown =>
-    suspensionCounts.set(database, (suspensionCounts.get(database) ?? 0) + count);
-  addSuspensions(1);
+  suspensionCounts.set(context.database, getSuspensionCount(context) + 1);
   try {
     return await work();
   } finally {
-    addSuspensions(-1);
+    suspensionCounts.set(context.database, getSuspensionCount(context) - 1);
   }
 }

@@ -1,4 +1,4 @@
-import type {FollowUp} from '@pitchfolio/domain';
+import type {FollowUp, Merge} from '@pitchfolio/domain';
 import type {Transaction} from '../../database/database';
 import {findDocuments} from '../../database/documents';
 import {listRecordGroups, listRecordsOfGroup} from '../../database/repositories/contactConsistency';
@@ -34,12 +34,17 @@ export async function resetExtraFollowUps(
   return extraFollowUps.map(followUp => followUp.id);
 }
 
-/** Schedules again the earliest of `followUpIds` for each contact that has none scheduled. */
-export async function restoreFollowUps(
-  transaction: Transaction,
-  followUpIds: string[],
-): Promise<void> {
-  const followUps = await findDocuments(transaction, 'followUps', followUpIds);
+/** For each contact with no scheduled follow-up, schedules the earliest that `merges` reset. */
+export async function restoreFollowUps(transaction: Transaction, merges: Merge[]): Promise<void> {
+  const candidates = await findDocuments(
+    transaction,
+    'followUps',
+    merges.flatMap(merge => merge.resetFollowUpIds),
+  );
+  // One that closed after its merge was scheduled again by an undo, and then closed by the user.
+  const followUps = candidates.filter(({id, closedAt}) =>
+    merges.some(merge => merge.resetFollowUpIds.includes(id) && (closedAt ?? 0) <= merge.mergedAt),
+  );
   for (const followUp of followUps.sort(compareDueOrder)) {
     const scheduledFollowUps = await listScheduledFollowUps(transaction, followUp.contactId);
     if (followUp.state === 'reset' && scheduledFollowUps.length === 0) {

@@ -8,7 +8,7 @@ import {
 import {duplicateStrings} from '../../constants/strings/duplicates';
 import type {Transaction} from '../../database/database';
 import {getDocument} from '../../database/documents';
-import {listContactIdsWithAbsorbed} from '../../database/repositories/contactDependents';
+import {listMergesBySurvivor} from '../../database/repositories/merges';
 import {listMergePath} from '../../database/repositories/mergeTrees';
 import {updateDocument} from '../../database/writes';
 import {setContactAssignment} from '../company/setContactAssignment';
@@ -17,7 +17,7 @@ import type {ServiceContext} from '../context';
 import {recordHistoryItem} from '../history/historyItems';
 import {reconcileContacts} from '../reconciliation/reconcileContacts';
 import {detachContact} from './detachContact';
-import {uniteIds} from './idSets';
+import {markTreesDistinct} from './separation';
 
 /** Returns the merged contact as it was before the undo. */
 async function separateContacts(
@@ -32,18 +32,22 @@ async function separateContacts(
   if (getUndoDaysLeft(merge, context.adapters.clock.getTime()) === 0) {
     throw new InputError(duplicateStrings.undoExpiredError);
   }
-  await detachContact(context, transaction, mergePath);
 
   const [absorbed] = mergePath;
   const mergedContact = mergePath[mergePath.length - 1];
+  const isOptedOutSince =
+    mergedContact.isOptedOut &&
+    (await listMergesBySurvivor(transaction, mergedContact.id)).every(
+      ({survivorAfter}) => !survivorAfter.isOptedOut,
+    );
+  await detachContact(context, transaction, mergePath);
+
   const root = await getDocument(transaction, 'contacts', mergedContact.id);
-  const remainingIds = await listContactIdsWithAbsorbed(transaction, [root.id]);
+  await markTreesDistinct(transaction, absorbed.id, root.id);
   // "Do not contact" that was set on the merged contact may have been meant for either of the two.
-  const isOptedOutSince = mergePath[1].isOptedOut && !merge.survivorAfter.isOptedOut;
-  await updateDocument(transaction, 'contacts', absorbed.id, {
-    distinctFromIds: uniteIds(absorbed.distinctFromIds, remainingIds),
-    isOptedOut: absorbed.isOptedOut || isOptedOutSince,
-  });
+  if (isOptedOutSince) {
+    await updateDocument(transaction, 'contacts', absorbed.id, {isOptedOut: true});
+  }
 
   for (const [contact, otherContact] of [
     [root, absorbed],
@@ -63,7 +67,8 @@ export async function undoMerge(context: ServiceContext, mergeId: string): Promi
   });
   await reconcileContacts(context, [mergedContact.id]);
 
-  if (mergedContact.isDirectlyAssigned && merge.assignedContactIds.includes(merge.absorbedId)) {
+  const isStillAssigned = mergedContact.isDirectlyAssigned && mergedContact.sharedWithCompany;
+  if (isStillAssigned && merge.assignedContactIds.includes(merge.absorbedId)) {
     await setContactAssignment(context, merge.absorbedId, true);
     if (
       mergedContact.id === merge.survivorId &&

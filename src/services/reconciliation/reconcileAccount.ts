@@ -10,6 +10,7 @@ import {yieldToEventLoop} from '../../utils/chunks';
 import {updateContactSharing} from '../company/updateContactSharing';
 import type {ServiceContext} from '../context';
 import {mergeDuplicates} from '../duplicates/mergeDuplicates';
+import {deleteOrphanedItems} from '../playbooks/deletePlaybook';
 import {reconcileContacts} from './reconcileContacts';
 
 // A phone whose clock is ahead must not delete a merge that another phone can still undo.
@@ -45,4 +46,5 @@ export async function reconcileAccount(context: ServiceContext): Promise<void> {
   await updateContactSharing(context);
   await mergeDuplicates(context);
   await deleteExpiredMerges(context);
+  await deleteOrphanedItems(context);
 }

@@ -15,8 +15,8 @@ import {findDeletedIds} from '../../database/repositories/tombstones';
 import {updateDocument, updateDocuments} from '../../database/writes';
 import type {ServiceContext} from '../context';
 import {detachContact} from '../duplicates/detachContact';
-import {intersectIds, subtractIds, uniteIds} from '../duplicates/idSets';
-import {getListIds, replaceListMember} from '../duplicates/listMembership';
+import {subtractIds, uniteIds} from '../duplicates/idSets';
+import {addSurvivorToLists, getListIds} from '../duplicates/listMembership';
 import {placeRecords} from '../duplicates/recordPlacement';
 import {isMarkedDistinct} from '../duplicates/separation';
 
@@ -103,27 +103,26 @@ const copyLateEdits: Repair = async (context, transaction, tree) => {
 };
 
 /** One phone added a contact to a list after another had absorbed it. */
-const moveLateMemberships: Repair = async (context, transaction, [root, ...absorbedContacts]) => {
-  for (const absorbed of absorbedContacts) {
-    const listIds = await getListIds(context, transaction, absorbed.id);
-    if (listIds.length === 0) {
+const copyLateMemberships: Repair = async (context, transaction, tree) => {
+  for (const {id, mergedIntoId} of tree) {
+    if (!mergedIntoId) {
       continue;
     }
-    const commonListIds = intersectIds(listIds, await getListIds(context, transaction, root.id));
-    await replaceListMember(transaction, listIds, absorbed.id, root.id);
-    for (const {id, mergedIntoId} of await listMergePath(transaction, absorbed.id)) {
-      const merge = mergedIntoId && (await findMerge(transaction, mergedIntoId, id));
+    const listIds = subtractIds(
+      await getListIds(context, transaction, id),
+      await getListIds(context, transaction, mergedIntoId),
+    );
+    if (listIds.length > 0) {
+      await addSurvivorToLists(transaction, listIds, mergedIntoId, id);
+      const merge = await findMerge(transaction, mergedIntoId, id);
       if (merge) {
         await updateDocument(transaction, 'merges', merge.id, {
-          survivorListIds: uniteIds(
-            merge.survivorListIds,
-            subtractIds(commonListIds, merge.absorbedListIds),
-          ),
+          survivorListIds: subtractIds(merge.survivorListIds, listIds),
           absorbedListIds: uniteIds(merge.absorbedListIds, listIds),
         });
       }
+      return true;
     }
-    return true;
   }
   return false;
 };
@@ -167,7 +166,7 @@ const removeLostMerges: Repair = async (_context, transaction, tree) => {
 const REPAIRS = [
   detachDistinctContact,
   copyLateEdits,
-  moveLateMemberships,
+  copyLateMemberships,
   moveLateRecords,
   removeLostMerges,
 ];
