@@ -9,7 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {scheduleOnRN} from 'react-native-worklets';
-import {radius, spacing} from '../constants/theme';
+import {radius, sizes, spacing} from '../constants/theme';
 import {createThemedStyles} from '../hooks/useTheme';
 import {confirmDiscard} from '../store/confirmations';
 import {Footer} from './Footer';
@@ -97,7 +97,7 @@ function SheetPanel({
     <KeyboardAvoidingView
       behavior="padding"
       keyboardVerticalOffset={-insets.bottom}
-      style={[styles.container, {paddingTop: insets.top + spacing.xl}]}>
+      style={[styles.container, {paddingTop: insets.top + sizes.touchTarget}]}>
       <Animated.View
         role="dialog"
         aria-label={title}

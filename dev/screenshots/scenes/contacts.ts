@@ -12,7 +12,7 @@ async function openContactDetail(app: SceneDriver, name: string): Promise<void> 
 export const scenes: Scene[] = [
   {
     name: 'contacts-side-menu',
-    async run(app) {
+    async run(app: SceneDriver): Promise<void> {
       await app.openTab('Contacts');
       await app.waitForText(/^All contacts · \d/);
       await app.captureScreen('contacts');
@@ -40,7 +40,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'contacts-delete',
-    async run(app) {
+    async run(app: SceneDriver): Promise<void> {
       await app.openTab('Contacts');
       await searchContacts(app, 'wilhelmina');
       await app.waitForText(/^Wilhelmina/);
@@ -58,7 +58,7 @@ export const scenes: Scene[] = [
   {
     name: 'contacts-company-detail',
     login: 'partner',
-    async run(app) {
+    async run(app: SceneDriver): Promise<void> {
       await app.openTab('Contacts');
       await searchContacts(app, 'priya');
       await app.waitForText(/^Shared by/);
@@ -70,7 +70,7 @@ export const scenes: Scene[] = [
   {
     name: 'contacts-flipped-empty',
     login: 'empty',
-    async run(app) {
+    async run(app: SceneDriver): Promise<void> {
       await app.openTab('Contacts');
       await app.waitForText('No contacts yet');
       await app.captureScreen('contacts-empty');

@@ -11,7 +11,7 @@ import {useForm, type UseFormReturn} from 'react-hook-form';
 import type {ContactEdit} from '../../services/contacts/saveContactEdit';
 import {useRegionCode} from '../useProfile';
 
-export interface ContactForm {
+interface ContactForm {
   form: UseFormReturn<ContactFormValues>;
   isDirty: boolean;
   /** Validates the form, and passes the details that it opened with and now holds to `onValid`. */
