@@ -1,9 +1,8 @@
 // The preview's entry point. Each value of `?phone=` is a separate install of the app.
 import {browserLocalPersistence} from 'firebase/auth';
-import {terminate} from 'firebase/firestore';
-import {AppRegistry} from 'react-native';
+import {doc, getDocFromServer, terminate} from 'firebase/firestore';
+import {createRoot} from 'react-dom/client';
 import App from '../../App';
-import {name as appName} from '../../app.json';
 import {signInWithPassword} from '../../src/api/auth';
 import {createEmulatorClient} from '../emulatorClient';
 import {createFakeAdapters, type FakeAdapters} from '../fakes/createFakeAdapters';
@@ -42,16 +41,22 @@ async function startApp(): Promise<void> {
   });
 
   await Promise.all([...document.fonts].map(font => font.load()));
-  AppRegistry.registerComponent(appName, () => () => (
-    <App adapters={adapters} firebase={firebase} />
-  ));
-  AppRegistry.runApplication(appName, {rootTag: rootElement});
+  const root = createRoot(rootElement);
+  root.render(<App adapters={adapters} firebase={firebase} />);
+
+  async function disconnect(): Promise<void> {
+    root.unmount();
+    await activityMonitor.waitUntilIdle();
+    // The stream is ordered, so the denial of this read follows the removal of the listeners.
+    await Promise.allSettled([getDocFromServer(doc(firebase.firestore, 'denied/denied'))]);
+    await terminate(firebase.firestore);
+  }
 
   window.previewPhone = {
     adapters,
     firebase,
     signIn: email => signInWithPassword(firebase, {email, password: TEST_PASSWORD}),
-    disconnect: () => terminate(firebase.firestore),
+    disconnect,
     waitUntilIdle: activityMonitor.waitUntilIdle,
   };
 }

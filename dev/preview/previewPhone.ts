@@ -7,7 +7,10 @@ export interface PreviewPhone {
   firebase: FirebaseClient;
   /** Signs in to a test login. */
   signIn(email: string): Promise<void>;
-  /** Closes the Firestore streams. The emulator otherwise reruns their queries on every write. */
+  /**
+   * Stops the app and removes its Firestore listeners. The emulator keeps the listeners of a
+   * closed browser stream for ever, and reruns their queries after every write.
+   */
   disconnect(): Promise<void>;
   waitUntilIdle(): Promise<void>;
 }
