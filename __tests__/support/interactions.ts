@@ -35,5 +35,6 @@ export function openTab(name: Name) {
 
 export async function openMenuEntry(name: Name) {
   await pressButton('Open menu');
-  await pressControl('menuitem', name);
+  // The drawer reveals itself through animated props, which Jest leaves at their first value.
+  fireEvent.press(await screen.findByRole('menuitem', {name, includeHiddenElements: true}));
 }
