@@ -57,6 +57,7 @@ it('says why a rewrite failed or is unavailable, and keeps the text', async () =
   await screen.findByText('The rewrite was cut off. Your text is unchanged.');
   adapters.network.setOnline(false);
 
-  expect(await screen.findByRole('button', {name: /needs a connection/})).toBeDisabled();
+  expect(await screen.findByText("You're offline")).toBeOnTheScreen();
+  expect(screen.getByRole('button', {name: 'AI personalise'})).toBeDisabled();
   expect(screen.getByLabelText('Message')).toHaveDisplayValue(ITEM_TEXT);
 });

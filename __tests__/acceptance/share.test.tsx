@@ -169,6 +169,21 @@ it('keeps a draft and the copy choice across a restart, and asks before replacin
   expect(screen.getByRole('checkbox', {name: 'Send me a copy'})).toBeChecked();
 });
 
+it('asks before an item shared from its playbook replaces a draft', async () => {
+  await renderComposer();
+  await pressButton(/^Slides/);
+  await typeText('Message', 'My own words');
+  await pressButton('Back');
+
+  await openTab('Playbooks');
+  await pressButton(/^Clinics/);
+  await pressButton('Share Short demo');
+  await pressButton(/Ana Reed/);
+  await pressButton('Replace');
+
+  expect(await screen.findByDisplayValue('Hi Ana, here is the demo.')).toBeOnTheScreen();
+});
+
 it('says which follow-up the switch replaces, and sets the new one as it sends', async () => {
   const dueAt = Date.now() + 30 * 24 * 60 * 60 * 1000;
   const {account, address} = await renderComposer({

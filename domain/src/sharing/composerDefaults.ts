@@ -44,7 +44,7 @@ export function findNextItem(
 }
 
 /** Returns the valid addresses for `channel`: E.164 numbers, or email addresses best first. */
-export function listValidAddresses(recipient: RecipientAddresses, channel: Channel): string[] {
+function listValidAddresses(recipient: RecipientAddresses, channel: Channel): string[] {
   return channel === 'sms'
     ? recipient.phones.flatMap(phone => phone.e164 ?? [])
     : recipient.emails.filter(email => email.isValid).map(email => email.address);

@@ -8,7 +8,7 @@ export {
   recordEmailScore,
 } from './deliveryRecords';
 export {escapeHtml} from './html';
-export {createMailer, type Mailer, type OutgoingMail, sendMail, SMTP_TIMEOUT_MS} from './mailer';
+export {createMailer, type Mailer, type OutgoingMail, sendMail} from './mailer';
 export {type BounceReport, buildBounceRecipient, parseBounceReport} from './parseBounceReport';
 export {buildSellerMail} from './sellerMail';
 export type {SendOutcome} from './sendOutcome';

@@ -13,7 +13,7 @@ import {classifySmtpError, type SendOutcome} from './sendOutcome';
 import {getSmtpSettings, type SmtpSettings} from './settings';
 
 /** The longest that one `sendMail` call takes. */
-export const SMTP_TIMEOUT_MS = 20_000;
+const SMTP_TIMEOUT_MS = 20_000;
 const SMTP_CONNECT_TIMEOUT_MS = 8_000;
 const IMPLICIT_TLS_PORT = 465;
 

@@ -115,7 +115,7 @@ const REWRITE_FAILURES: Record<PersonaliseFailureReason | 'noConnection', string
 
 export const aiStrings = {
   personalise: 'AI personalise',
-  offline: 'AI personalise needs a connection',
+  offline: "You're offline",
   consentConfirmation: {
     title: 'Use AI to personalise?',
     message:

@@ -1,7 +1,7 @@
 import {type RewriteTone, rewriteToneSchema} from '@pitchfolio/domain';
 import {type ReactElement, useState} from 'react';
-import {StyleSheet} from 'react-native';
-import {Button, Row, Sheet, SwitchRow} from '../../components';
+import {StyleSheet, View} from 'react-native';
+import {Button, Row, Sheet, SwitchRow, Text} from '../../components';
 import {aiStrings} from '../../constants/strings/sharing';
 import {type IconName, spacing} from '../../constants/theme';
 import {useUpdateProfile} from '../../hooks/profile/useUpdateProfile';
@@ -46,15 +46,18 @@ export function PersonaliseButton({data, rewrite}: PersonaliseButtonProps): Reac
 
   return (
     <>
-      <Button
-        variant="text"
-        icon={isOnline ? 'creation-outline' : 'cloud-off-outline'}
-        label={isOnline ? aiStrings.personalise : aiStrings.offline}
-        isBusy={rewrite.isPending}
-        isDisabled={!isOnline}
-        style={styles.button}
-        onPress={openToneSheet}
-      />
+      <View style={styles.row}>
+        {!isOnline && <Text variant="secondary">{aiStrings.offline}</Text>}
+        <Button
+          variant="text"
+          icon="creation-outline"
+          label={aiStrings.personalise}
+          isBusy={rewrite.isPending}
+          isDisabled={!isOnline}
+          style={styles.button}
+          onPress={openToneSheet}
+        />
+      </View>
       <Sheet
         isVisible={isSheetVisible}
         title={aiStrings.personalise}
@@ -86,6 +89,7 @@ export function PersonaliseButton({data, rewrite}: PersonaliseButtonProps): Reac
 }
 
 const styles = StyleSheet.create({
-  // The touch target extends beyond the label row, which keeps its height.
-  button: {marginVertical: -spacing.md},
+  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  // The touch target extends into the gap above the label row, which keeps its height.
+  button: {marginTop: -20, paddingTop: 20, marginBottom: -spacing.xs},
 });
