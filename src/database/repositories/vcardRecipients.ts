@@ -12,12 +12,19 @@ export interface VcardRecipientCounts {
 
 export type VcardRecipientCursor = [sortKey: string, contactId: string];
 
-// contactKeys has the key `email:<address><tab><name>` for each valid address.
-const IS_REACHABLE = `EXISTS (
-    SELECT 1 FROM contactKeys
-    WHERE contactKeys.contactId = contactIndex.contactId AND key GLOB 'email:*'
-      AND substr(key, 7, instr(key, char(9)) - 7) NOT IN (SELECT address FROM emailScores WHERE bounced)
-  ) AND NOT (SELECT document ->> 'isOptedOut' FROM contacts WHERE id = contactIndex.contactId)`;
+// The contacts whose valid addresses have all bounced. contactKeys holds the key
+// `email:<address><tab><name>` for each valid address.
+const FULLY_BOUNCED_CONTACT_IDS = `
+  SELECT bouncedKeys.contactId
+  FROM emailScores CROSS JOIN contactKeys AS bouncedKeys
+    ON bouncedKeys.key BETWEEN 'email:' || address || char(9) AND 'email:' || address || char(10)
+  WHERE bounced
+  GROUP BY bouncedKeys.contactId
+  HAVING count(*) = (
+    SELECT count(*) FROM contactKeys WHERE contactId = bouncedKeys.contactId AND key GLOB 'email:*'
+  )`;
+
+const IS_REACHABLE = `(isEmailable AND contactId NOT IN (${FULLY_BOUNCED_CONTACT_IDS}))`;
 
 export async function countVcardRecipients(
   source: Queryable,
@@ -27,11 +34,11 @@ export async function countVcardRecipients(
   const [{contactCount, reachableCount, excludedCount}] = await source.query<
     Record<'contactCount' | 'reachableCount' | 'excludedCount', number>
   >(
-    `SELECT (SELECT count(*) FROM contactIndex WHERE ownerId = ?) AS contactCount,
-            count(*) AS reachableCount,
-            count(*) FILTER (WHERE contactId ${IN_LIST}) AS excludedCount
-     FROM contactIndex WHERE ownerId = ? AND ${IS_REACHABLE}`,
-    [ownerId, JSON.stringify(excludedIds), ownerId],
+    `SELECT count(*) AS contactCount,
+            count(*) FILTER (WHERE ${IS_REACHABLE}) AS reachableCount,
+            count(*) FILTER (WHERE contactId ${IN_LIST} AND ${IS_REACHABLE}) AS excludedCount
+     FROM contactIndex WHERE ownerId = ?`,
+    [JSON.stringify(excludedIds), ownerId],
   );
   return {
     recipientCount: reachableCount - excludedCount,

@@ -7,11 +7,13 @@ import type {SignedOutRoutes} from './routes';
 import {SignInLinkScreen} from './SignInLinkScreen';
 import {SignInScreen} from './SignInScreen';
 import {SignUpScreen} from './SignUpScreen';
+import {usePendingLinkNavigation} from './usePendingLinkNavigation';
 
 const Stack = createNativeStackNavigator<SignedOutRoutes>();
 
 /** The root navigator while the phone holds no account. */
 export function SignedOutScreens(): ReactElement {
+  usePendingLinkNavigation();
   return (
     <Stack.Navigator screenOptions={{headerShown: false}}>
       <Stack.Screen name="SignIn" component={SignInScreen} />

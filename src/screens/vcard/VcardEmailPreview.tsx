@@ -1,4 +1,4 @@
-import {buildVcardMessage, getDisplayName} from '@pitchfolio/domain';
+import {buildSignature, buildVcardMessage, getDisplayName} from '@pitchfolio/domain';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {Card, SectionTitle, Text} from '../../components';
@@ -49,6 +49,7 @@ export function VcardEmailPreview({excludedIds}: {excludedIds: string[]}): React
         ))}
         <View style={styles.body}>
           <Text variant="compact">{text}</Text>
+          <Text variant="secondary">{buildSignature({...profile, email: accountEmail})}</Text>
         </View>
       </Card>
       <SectionTitle icon="paperclip" title={fileName} isPadded={false} />
@@ -63,6 +64,7 @@ const useStyles = createThemedStyles(colors => ({
   headerLabel: {minWidth: 64},
   headerValue: {flex: 1, minWidth: 0},
   body: {
+    gap: spacing.md,
     marginTop: spacing.sm,
     paddingTop: spacing.md,
     borderTopWidth: 1,
