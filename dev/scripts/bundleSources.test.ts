@@ -19,3 +19,9 @@ it.each([
 ])('refuses a bundle that also has %s', (sourcePath, expectedError) => {
   expect(findBundleErrors([...RELEASE_SOURCES, sourcePath])).toEqual([expectedError]);
 });
+
+it('refuses absolute paths, in which it could not recognise dev/', () => {
+  const absolutePaths = RELEASE_SOURCES.map(sourcePath => `/project/${sourcePath}`);
+
+  expect(findBundleErrors(absolutePaths)).toEqual(['lacks the relative path index.js']);
+});

@@ -11,6 +11,9 @@ export function findBundleErrors(sourcePaths: string[]): string[] {
   const errors = sourcePaths
     .filter(sourcePath => DEV_SOURCE_PATTERN.test(sourcePath))
     .map(sourcePath => `includes ${sourcePath}`);
+  if (!sourcePaths.includes('index.js')) {
+    errors.push('lacks the relative path index.js');
+  }
   for (const [packageName, pattern] of Object.entries(SINGLETON_PATTERNS)) {
     const copyCount = sourcePaths.filter(sourcePath => pattern.test(sourcePath)).length;
     if (copyCount !== 1) {

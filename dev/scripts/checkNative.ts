@@ -72,11 +72,13 @@ async function checkBundle(platform: string): Promise<void> {
     '--entry-file=index.js',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
-    `--sourcemap-sources-root=${PROJECT_DIRECTORY}`,
     `--max-workers=${availableParallelism()}`,
   ]);
 
-  const errors = findBundleErrors(JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')).sources);
+  const sourceMap: {sources: string[]} = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
+  const errors = findBundleErrors(
+    sourceMap.sources.map(sourcePath => path.relative(PROJECT_DIRECTORY, sourcePath)),
+  );
   if (errors.length > 0) {
     throw new Error(`The ${platform} release bundle ${errors.join(', ')}`);
   }

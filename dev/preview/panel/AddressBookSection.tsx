@@ -9,22 +9,29 @@ function getFormValues(record?: DeviceContactRecord): Record<string, string | un
     'Last name': record?.lastName,
     Company: record?.org,
     'Job title': record?.title,
-    Mobile: record?.phones[0]?.rawText,
+    Phone: record?.phones[0]?.rawText,
     Email: record?.emails[0]?.address,
   };
 }
 
-function parseRecord(recordId: string, form: FormData): DeviceContactRecord {
+/** The form edits the first phone and email of `record`, and keeps the others. */
+function parseRecord(form: FormData, record?: DeviceContactRecord): DeviceContactRecord {
   const [firstName, lastName, org, title, rawText, address] = [...form.values()].map(String);
+  const [phone, ...otherPhones] = record?.phones ?? [];
+  const [email, ...otherEmails] = record?.emails ?? [];
   return {
-    recordId,
+    recordId: record?.recordId ?? crypto.randomUUID(),
     firstName,
     lastName,
     org,
     title,
-    phones: rawText ? [{label: 'mobile', rawText}] : [],
-    emails: address ? [{label: 'work', address}] : [],
+    phones: rawText ? [{label: phone?.label ?? 'mobile', rawText}, ...otherPhones] : otherPhones,
+    emails: address ? [{label: email?.label ?? 'work', address}, ...otherEmails] : otherEmails,
   };
+}
+
+function getRecordTitle({firstName, lastName, org}: DeviceContactRecord): string {
+  return `${firstName} ${lastName}`.trim() || org || 'No name';
 }
 
 export function AddressBookSection({deviceContacts, foreground}: FakeAdapters): ReactElement {
@@ -33,7 +40,7 @@ export function AddressBookSection({deviceContacts, foreground}: FakeAdapters): 
   // On a phone the user leaves the app to edit the address book.
   function saveRecord(index: number, form: FormData): void {
     foreground.setInForeground(false);
-    deviceContacts.setRecords(records.toSpliced(index, 1, parseRecord(String(index + 1), form)));
+    deviceContacts.setRecords(records.toSpliced(index, 1, parseRecord(form, records[index])));
     foreground.setInForeground(true);
   }
 
@@ -48,7 +55,7 @@ export function AddressBookSection({deviceContacts, foreground}: FakeAdapters): 
       />
       {[...records, undefined].map((record, index) => (
         <details key={index}>
-          <summary>{record ? `${record.firstName} ${record.lastName}` : 'New entry'}</summary>
+          <summary>{record ? getRecordTitle(record) : 'New entry'}</summary>
           <form action={form => saveRecord(index, form)}>
             {Object.entries(getFormValues(record)).map(([label, value]) => (
               <label key={label}>
