@@ -16,7 +16,7 @@ async function showDashboard(app: SceneDriver): Promise<void> {
   await app.pressButton('Discard');
   await app.pressText('Send the revised quote');
   await app.captureScreen('dashboard-action-sheet');
-  await app.pressButton('Edit action');
+  await app.pressButton('Edit');
   await app.waitForText('Who does it?');
   await app.captureScreen('action-editor');
   await app.pressButton('Cancel');

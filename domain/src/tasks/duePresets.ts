@@ -3,7 +3,7 @@ import {set} from 'date-fns/set';
 
 export const DUE_PRESETS = ['tomorrow', 'inThreeDays', 'nextWeek'] as const;
 
-export type DuePreset = (typeof DUE_PRESETS)[number];
+type DuePreset = (typeof DUE_PRESETS)[number];
 
 const PRESET_DAY_COUNTS: Record<DuePreset, number> = {tomorrow: 1, inThreeDays: 3, nextWeek: 7};
 

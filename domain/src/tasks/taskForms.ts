@@ -16,8 +16,6 @@ export const noteFormSchema = z.object({
   body: z.string().trim().pipe(buildTextSchema(MAX_NOTE_LENGTH).min(1, 'Type or dictate a note.')),
 });
 
-export type NoteForm = z.infer<typeof noteFormSchema>;
-
 export interface FollowUpForm {
   dueAt: number;
   note: string;

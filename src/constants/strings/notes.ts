@@ -20,7 +20,7 @@ export const noteStrings = {
   emptyMessage: 'Type or dictate what you learned on a call or in a meeting. Only you can see it.',
 };
 
-export const interactionStrings = {
+export const callLogStrings = {
   title: 'Log a call or reply',
   subtitle: 'For when they got in touch with you.',
   types: {call: 'Call', sms: 'Text', email: 'Email'},

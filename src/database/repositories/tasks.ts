@@ -10,8 +10,9 @@ export const TASK_TABLES: TaskCollection[] = ['actions', 'followUps'];
 
 export type TaskCursor = Pick<Task, 'dueAt' | 'id'>;
 
-/** The due times after `start`, up to and including `end`. A missing bound is unlimited. */
-export interface DueRange {
+/** Due times after `start`, up to and including `end`. A missing field does not filter. */
+export interface OpenTaskFilter {
+  tables?: TaskCollection[];
   start?: number;
   end?: number;
 }
@@ -53,22 +54,17 @@ export function countTasks(source: Queryable, query: TaskQuery): Promise<number>
   return selectCount(source, `SELECT count(*) FROM (${sql} LIMIT ?)`, [...parameters, query.limit]);
 }
 
-export interface OpenTaskFilter extends DueRange {
-  tables?: TaskCollection[];
-}
-
 function buildOpenTaskQuery(
   filter: OpenTaskFilter,
   limit: number,
   cursor?: TaskCursor | null,
 ): TaskQuery {
   const {tables, start = Number.MIN_SAFE_INTEGER, end = Number.MAX_SAFE_INTEGER} = filter;
-  const {dueAt, id} = cursor ?? {dueAt: start + 1, id: ''};
   return {
     tables,
     isOpenOnly: true,
-    condition: '(dueAt, id) > (?, ?) AND dueAt <= ?',
-    parameters: [dueAt, id, end],
+    condition: `${cursor ? '(dueAt, id) > (?, ?)' : 'dueAt > ?'} AND dueAt <= ?`,
+    parameters: cursor ? [cursor.dueAt, cursor.id, end] : [start, end],
     limit,
   };
 }

@@ -8,7 +8,7 @@ import {
   isAction,
   type Task,
 } from '@pitchfolio/domain';
-import {interactionStrings} from '../../constants/strings/notes';
+import {callLogStrings} from '../../constants/strings/notes';
 import {followUpStrings, taskStrings} from '../../constants/strings/tasks';
 import {scheduleFollowUp} from '../../services/followUps/scheduleFollowUp';
 import {logInteraction} from '../../services/history/logInteraction';
@@ -59,10 +59,10 @@ export function useInteractionForm(
     saveValues: (context, values) =>
       logInteraction(context, contactId, {
         ...values,
-        summary: interactionStrings.summaries[values.type],
+        summary: callLogStrings.summaries[values.type],
       }),
     onSaved() {
-      showToast({tone: 'success', message: interactionStrings.saved});
+      showToast({tone: 'success', message: callLogStrings.saved});
       onSaved();
     },
   });

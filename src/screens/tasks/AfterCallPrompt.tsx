@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, useEffect, useState} from 'react';
 import {Button, Row, Sheet} from '../../components';
 import {HISTORY_TYPES} from '../../constants/historyTypes';
-import {interactionStrings, noteStrings} from '../../constants/strings/notes';
+import {callLogStrings, noteStrings} from '../../constants/strings/notes';
 import {followUpStrings} from '../../constants/strings/tasks';
 import {useScheduledFollowUp} from '../../hooks/tasks/useTasks';
 import {useCurrentMinute} from '../../hooks/useCurrentMinute';
@@ -55,17 +55,15 @@ function AfterCallSheet({call, onClose}: {call: LastCall; onClose(): void}): Rea
   return (
     <Sheet
       isVisible
-      title={interactionStrings.afterCallTitle}
+      title={callLogStrings.afterCallTitle}
       subtitle={contactName}
       isPadded={false}
       onClose={onClose}
-      footer={
-        <Button variant="tonal" label={interactionStrings.afterCallDismiss} onPress={onClose} />
-      }>
+      footer={<Button variant="tonal" label={callLogStrings.afterCallDismiss} onPress={onClose} />}>
       <Row
         icon={HISTORY_TYPES.note.icon}
         title={noteStrings.add}
-        subtitle={interactionStrings.afterCallNoteDescription}
+        subtitle={callLogStrings.afterCallNoteDescription}
         numberOfLines={2}
         hasChevron
         onPress={openNoteEditor}
@@ -76,7 +74,7 @@ function AfterCallSheet({call, onClose}: {call: LastCall; onClose(): void}): Rea
         subtitle={
           followUp
             ? followUpStrings.formatScheduled(formatDateTime(followUp.dueAt, now))
-            : interactionStrings.afterCallFollowUpDescription
+            : callLogStrings.afterCallFollowUpDescription
         }
         numberOfLines={2}
         hasChevron

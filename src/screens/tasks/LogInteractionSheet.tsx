@@ -4,14 +4,14 @@ import {useController} from 'react-hook-form';
 import {endOfDay} from 'date-fns/endOfDay';
 import {Button, FormTextField, SegmentedControl, Sheet} from '../../components';
 import {commonStrings} from '../../constants/strings/common';
-import {interactionStrings} from '../../constants/strings/notes';
+import {callLogStrings} from '../../constants/strings/notes';
 import {useInteractionForm} from '../../hooks/tasks/useTaskForms';
 import {useCurrentMinute} from '../../hooks/useCurrentMinute';
 import {DateTimeField} from './DateTimeField';
 
 const TYPE_OPTIONS = INTERACTION_TYPES.map(value => ({
   value,
-  label: interactionStrings.types[value],
+  label: callLogStrings.types[value],
 }));
 
 interface InteractionFormSheetProps {
@@ -35,8 +35,8 @@ function InteractionFormSheet({contactId, onClose}: InteractionFormSheetProps): 
   return (
     <Sheet
       isVisible
-      title={interactionStrings.title}
-      subtitle={interactionStrings.subtitle}
+      title={callLogStrings.title}
+      subtitle={callLogStrings.subtitle}
       isDirty={isDirty}
       onClose={onClose}
       footer={<Button label={commonStrings.save} isBusy={isSaving} onPress={submitForm} />}>
@@ -46,7 +46,7 @@ function InteractionFormSheet({contactId, onClose}: InteractionFormSheetProps): 
         onChange={typeField.onChange}
       />
       <DateTimeField
-        label={interactionStrings.timeLabel}
+        label={callLogStrings.timeLabel}
         value={timeField.value}
         maximumValue={endOfDay(now).getTime()}
         error={timeState.error?.message}
@@ -55,7 +55,7 @@ function InteractionFormSheet({contactId, onClose}: InteractionFormSheetProps): 
       <FormTextField
         control={control}
         name="detail"
-        label={interactionStrings.detailLabel}
+        label={callLogStrings.detailLabel}
         hint={commonStrings.optional}
         multiline
         autoCapitalize="sentences"

@@ -20,7 +20,7 @@ export interface InboxItem extends Reminder {
 }
 
 /** The contact that a reminder opens, and the tab that lists its task. */
-export interface ReminderTarget {
+interface ReminderTarget {
   contactId: string;
   tab?: TaskCollection;
 }
