@@ -3,6 +3,7 @@ import {deleteDoc, doc} from 'firebase/firestore';
 import {findDocument, selectDocuments} from '../../src/database/documents';
 import {listCompanyMembers} from '../../src/database/repositories/companyMembers';
 import {listInviteCodes} from '../../src/database/repositories/inviteCodes';
+import {listDeniedEntries} from '../../src/database/repositories/outbox';
 import {
   changeMemberRole,
   joinCompany,
@@ -185,7 +186,7 @@ describe('company contacts', () => {
     expect(await waitForDocuments(member, 'contacts', 1)).toMatchObject([{firstName: 'Ben'}]);
   });
 
-  it('of a departing member are dropped before the server has withdrawn them', async () => {
+  it('of a departing member are dropped at once, and updates resume after the departure', async () => {
     const [owner, firstRun] = await createMemberClients('employee', 'admin');
     const contact = await assignContact(owner);
     await waitForDocuments(firstRun, 'contacts', 1);
@@ -257,6 +258,23 @@ describe('company playbooks', () => {
     ]);
     expect(formerAdmin.sync.getStatus()).toMatchObject({state: 'synced', deniedCount: 0});
     expect(await waitForDocuments(successor, 'playbookItems', 1)).toMatchObject([
+      {ownerId: successor.userId},
+    ]);
+  });
+
+  it('survive an offline deletion by an admin who was demoted meanwhile', async () => {
+    const [formerAdmin, successor] = await createMemberClients('admin', 'admin');
+    const playbook = await publishPlaybook(formerAdmin, 'all');
+    await syncClients(formerAdmin);
+    formerAdmin.adapters.network.setOnline(false);
+    await deletePlaybook(formerAdmin, playbook.id);
+    await changeMemberRole(successor, {memberId: formerAdmin.userId, role: 'employee'});
+
+    formerAdmin.adapters.network.setOnline(true);
+    await syncClients(formerAdmin);
+
+    await waitUntil(async () => (await listDeniedEntries(formerAdmin.database)).length === 0);
+    expect(await waitForDocuments(formerAdmin, 'playbookItems', 1)).toMatchObject([
       {ownerId: successor.userId},
     ]);
   });

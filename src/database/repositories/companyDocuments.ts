@@ -1,6 +1,6 @@
 import type {CompanyCollection, Playbook} from '@pitchfolio/domain';
 import type {SqlValue} from '../../platform';
-import type {Queryable} from '../database';
+import type {Queryable, Transaction} from '../database';
 import {IN_LIST, selectDocuments} from '../documents';
 
 // Other members' documents share the tables of the user's own, and differ in `ownerId`.
@@ -65,4 +65,14 @@ export function listPublishedPlaybooks(source: Queryable, ownerId: string): Prom
   return selectDocuments(source, 'playbooks', 'WHERE ownerId = ? AND companyId IS NOT NULL', [
     ownerId,
   ]);
+}
+
+/** Removes the local tombstones of playbooks and items whose deletion the server denied. */
+export function deletePlaybookTombstones(transaction: Transaction, ids: string[]): Promise<void> {
+  return transaction.write(
+    'tombstones',
+    `DELETE FROM tombstones
+     WHERE collection IN ('playbooks', 'playbookItems') AND documentId ${IN_LIST}`,
+    [JSON.stringify(ids)],
+  );
 }

@@ -65,10 +65,11 @@ export async function dequeueMismatchedContacts(
   user: Member,
   limit: number,
 ): Promise<Contact[]> {
+  // The queue is the outer loop, so its key gives the order and the scan stops at `limit`.
   const rows = await transaction.query<{document: string}>(
     `${WITH_OWNER}
      SELECT contacts.document
-     FROM owner CROSS JOIN sharingCheckQueue
+     FROM sharingCheckQueue CROSS JOIN owner
        CROSS JOIN contacts ON contacts.id = sharingCheckQueue.contactId
      WHERE contacts.ownerId = owner.id AND coalesce(contacts.companyId, owner.companyId) = owner.companyId
        AND (contacts.companyId IS NOT NULL) <> (contacts.mergedIntoId IS NULL

@@ -3,15 +3,21 @@ import {companyStrings} from '../../constants/strings/company';
 import type {Transaction} from '../../database/database';
 import {deleteDocumentRows} from '../../database/documentRows';
 import {findDocument} from '../../database/documents';
-import {listPublishedPlaybooks} from '../../database/repositories/companyDocuments';
 import {
+  deletePlaybookTombstones,
+  listPublishedPlaybooks,
+} from '../../database/repositories/companyDocuments';
+import {
+  deleteOutboxEntries,
   deleteOutboxEntriesOfDocuments,
+  listDeniedEntries,
   listEntriesOfDocuments,
 } from '../../database/repositories/outbox';
 import {listPlaybookItems} from '../../database/repositories/playbookItems';
 import {markDocumentsStale} from '../../database/repositories/staleDocuments';
 import type {ServiceContext} from '../context';
 import {copyPlaybook} from '../playbooks/copyPlaybook';
+import {reportError} from '../reportError';
 
 /** Drops documents from this phone only. Sync fetches back any that the user can still read. */
 async function evictDocuments(
@@ -44,6 +50,22 @@ async function releasePlaybook(context: ServiceContext, playbook: Playbook): Pro
     await evictDocuments(transaction, 'playbookItems', itemIds);
     await evictDocuments(transaction, 'playbooks', [playbook.id]);
   });
+  context.sync.syncNow().catch(error => reportError('Playbook refetch', error));
+}
+
+/** The server denies a deletion only when the document has passed to another owner. */
+async function dropDeniedDeletions(transaction: Transaction): Promise<void> {
+  const entries = (await listDeniedEntries(transaction)).filter(
+    ({collection, operation}) =>
+      operation === 'delete' && (collection === 'playbooks' || collection === 'playbookItems'),
+  );
+  if (entries.length > 0) {
+    await deleteOutboxEntries(transaction, entries);
+    await deletePlaybookTombstones(
+      transaction,
+      entries.map(entry => entry.documentId),
+    );
+  }
 }
 
 /**
@@ -62,4 +84,5 @@ export async function releaseCompanyPlaybooks(context: ServiceContext): Promise<
       await releasePlaybook(context, playbook);
     }
   }
+  await context.database.runTransaction(dropDeniedDeletions);
 }
