@@ -13,7 +13,7 @@ function goOffline(app: SceneDriver): Promise<void> {
 export const scenes: Scene[] = [
   {
     name: 'share-opted-out',
-    async run(app) {
+    async run(app: SceneDriver): Promise<void> {
       await openComposer(app, 'Daniel');
       await app.captureScreen('share-choose-item');
       await app.pressButton(/^Two-minute demo/);
@@ -39,7 +39,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'share-add-address',
-    async run(app) {
+    async run(app: SceneDriver): Promise<void> {
       await openComposer(app, 'Frank');
       await app.pressButton(/Next$/);
       await app.pressRole('radio', 'Email');
@@ -51,7 +51,7 @@ export const scenes: Scene[] = [
   {
     name: 'share-ai-result',
     isIsolated: true,
-    async run(app) {
+    async run(app: SceneDriver): Promise<void> {
       await openComposer(app, 'Marta');
       await app.pressButton(/Next$/);
       await app.pressButton('AI personalise');
@@ -65,7 +65,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'share-detail-queued',
-    async run(app) {
+    async run(app: SceneDriver): Promise<void> {
       await goOffline(app);
       await openComposer(app, 'Wilhelmina');
       await app.pressButton(/Next$/);
@@ -85,7 +85,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'share-detail-failed',
-    async run(app) {
+    async run(app: SceneDriver): Promise<void> {
       await app.openTab('Recents');
       await app.getByRole('searchbox', /Search/).fill('Dispatch pitch deck');
       await app.pressButton(/Wade Larsen · Email/);
@@ -99,7 +99,7 @@ export const scenes: Scene[] = [
   {
     name: 'share-no-playbooks',
     login: 'empty',
-    async run(app) {
+    async run(app: SceneDriver): Promise<void> {
       await app.openTab('Contacts');
       await app.pressButton(/^Add/);
       await app.typeText('First name', 'Ana');
