@@ -135,6 +135,40 @@ it('creates a playbook and an item, with a live preview and a field inserted at 
   ]);
 });
 
+it('reorders, moves and deletes items offline, then deletes the playbook', async () => {
+  const {account, adapters} = await renderApp({
+    async prepare(client) {
+      await createTestPlaybook(client, [{title: 'Opener'}, {title: 'Closer'}]);
+      await createTestPlaybook(client, [], {name: 'Renewals'});
+    },
+  });
+  adapters.network.setOnline(false);
+  await openTestPlaybook();
+
+  await pressButton('Reorder');
+  await pressButton('Move Closer up');
+  await screen.findByRole('button', {name: 'Move Closer up', disabled: true});
+  await pressButton('Done');
+  await pressButton('More for Closer');
+  await pressButton('Move to another playbook');
+  await pressControl('radio', /Renewals/);
+  await screen.findByText('Moved to Renewals');
+  await openItemEditor('Opener');
+  await pressButton('Delete item');
+  await pressButton('Delete');
+  await pressButton('Playbook options');
+  await pressButton('Delete playbook');
+  await pressButton('Delete');
+  await screen.findByText('My playbooks (1)');
+  adapters.network.setOnline(true);
+
+  await waitFor(async () => {
+    const items = await readServerDocuments('playbookItems', account.userId);
+    expect(items.filter(item => !item.isDeleted)).toMatchObject([{title: 'Closer'}]);
+  });
+  expect(screen.getByRole('button', {name: 'Renewals · 1 item'})).toBeOnTheScreen();
+});
+
 it('shows a link once the phone is online, and offers the browser when it fails', async () => {
   const items = [
     {title: 'Demo', mediaUrl: 'video.example/a'},

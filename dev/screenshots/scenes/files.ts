@@ -36,7 +36,7 @@ export const scenes: Scene[] = [
   {
     name: 'files-import-result',
     login: 'empty',
-    async run(app) {
+    async run(app: SceneDriver): Promise<void> {
       await openFileAction(app, /Import from a file/);
       await app.captureScreen('files-import');
       await pickFile(app, 'Choose a file', {name: 'leads.xlsx', text: ''});
@@ -59,7 +59,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'files-export',
-    async run(app) {
+    async run(app: SceneDriver): Promise<void> {
       await openFileAction(app, /Export contacts/);
       await app.waitForText(/^Export \d+ contacts/);
     },

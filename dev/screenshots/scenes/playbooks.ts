@@ -18,7 +18,7 @@ async function openPlaybook(app: SceneDriver, name: RegExp): Promise<void> {
 export const scenes: Scene[] = [
   {
     name: 'playbooks-no-match',
-    async run(app) {
+    async run(app: SceneDriver): Promise<void> {
       await app.openTab('Playbooks');
       await app.waitForText('Clinic outreach');
       await app.captureScreen('playbooks');
@@ -34,7 +34,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'playbooks-share-picker',
-    async run(app) {
+    async run(app: SceneDriver): Promise<void> {
       await openPlaybook(app, /^Logistics first meeting/);
       await app.waitForText('Two-minute demo');
       await app.captureScreen('playbooks-detail');
@@ -46,7 +46,6 @@ export const scenes: Scene[] = [
       await app.pressButton('Edit item');
       await app.waitForText(/^Preview for/);
       await app.captureScreen('playbooks-item-editor');
-      await app.pressButton('More fields');
       await app.scrollToText(/^Preview for/);
       await app.captureScreen('playbooks-item-preview');
       await app.pressButton('Cancel');
@@ -56,7 +55,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'playbooks-media',
-    async run(app) {
+    async run(app: SceneDriver): Promise<void> {
       await openPlaybook(app, /^Logistics first meeting/);
       await app.controlAdapters(adapters => adapters.network.setOnline(false));
       await app.pressRole('link', 'Open the link of Two-minute demo');
@@ -68,7 +67,7 @@ export const scenes: Scene[] = [
   {
     name: 'playbooks-item-errors',
     login: 'empty',
-    async run(app) {
+    async run(app: SceneDriver): Promise<void> {
       await app.openTab('Playbooks');
       await app.waitForText('Your playbooks go here');
       await app.captureScreen('playbooks-empty');
@@ -83,6 +82,9 @@ export const scenes: Scene[] = [
       await app.waitForText(/^An item is a message/);
       await app.captureScreen('playbooks-detail-empty');
       await app.pressButton('Add item');
+      await app.pressButton(/^Kind of item/);
+      await app.captureScreen('playbooks-item-kind');
+      await app.pressRole('radio', /Follow-up/);
       await app.typeText('Message', 'Hi {{nickname}}, your contract renews next month.');
       await app.typeText('Link', 'ftp://files.example/deck');
       await app.pressButton('Save');
@@ -92,7 +94,7 @@ export const scenes: Scene[] = [
   {
     name: 'playbooks-starter-loaded',
     login: 'empty',
-    async run(app) {
+    async run(app: SceneDriver): Promise<void> {
       await app.openTab('Playbooks');
       await app.pressButton('Load a playbook');
       await app.captureScreen('playbooks-load');
@@ -115,7 +117,7 @@ export const scenes: Scene[] = [
   {
     name: 'playbooks-audience',
     login: 'admin',
-    async run(app) {
+    async run(app: SceneDriver): Promise<void> {
       await openPlaybook(app, /^Spring launch/);
       await app.waitForText('Launch video');
       await app.controlAdapters(adapters => adapters.network.setOnline(false));
@@ -132,7 +134,7 @@ export const scenes: Scene[] = [
   {
     name: 'playbooks-read-only-message',
     login: 'partner',
-    async run(app) {
+    async run(app: SceneDriver): Promise<void> {
       await openPlaybook(app, /^Spring launch/);
       await app.waitForText('Launch video');
       await app.captureScreen('playbooks-read-only');

@@ -1,6 +1,6 @@
 import type {Playbook, PlaybookItem} from '@pitchfolio/domain';
 import type {UseQueryResult} from '@tanstack/react-query';
-import {findPlaybookItem, listPlaybookItems} from '../../database/repositories/playbookItems';
+import {listPlaybookItems} from '../../database/repositories/playbookItems';
 import {findPlaybook, listPlaybooks} from '../../database/repositories/playbooks';
 import {useDatabaseQuery} from '../useDatabaseQuery';
 
@@ -25,13 +25,5 @@ export function usePlaybookItems(playbookId: string): UseQueryResult<PlaybookIte
     key: ['playbookItems', playbookId],
     tables: ['playbookItems'],
     read: context => listPlaybookItems(context.database, playbookId),
-  });
-}
-
-export function usePlaybookItem(itemId: string): UseQueryResult<PlaybookItem | null> {
-  return useDatabaseQuery({
-    key: ['playbookItem', itemId],
-    tables: ['playbookItems'],
-    read: context => findPlaybookItem(context.database, itemId),
   });
 }

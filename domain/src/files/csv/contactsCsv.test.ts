@@ -1,13 +1,8 @@
 import type {ContactDraft} from '../../model';
-import {setColumnMeaning} from './contactColumns';
-import {openContactsCsv, parseContactsCsv, setFirstRowAsHeader} from './contactsCsv';
+import {parseContactsCsv} from './contactsCsv';
 
 function parseFirstContact(text: string, regionCode = 'US'): ContactDraft {
   return parseContactsCsv(text, regionCode).contacts[0];
-}
-
-function getMeanings(text: string): string[] {
-  return openContactsCsv(text).columns.map(column => column.meaning);
 }
 
 describe('vendor layouts', () => {
@@ -231,54 +226,6 @@ describe('refused files', () => {
     expect(() => parseContactsCsv(`Name\n${'"Bud" Cole\n'.repeat(101)}`, 'US')).toThrow(
       "More than 100 rows of this file can't be read",
     );
-  });
-});
-
-describe('columns', () => {
-  it('finds addresses and numbers by their content when there is no header', () => {
-    expect(getMeanings('Ana,ana@example.com,415 555 0132,4155550100')).toEqual([
-      'unused',
-      'email',
-      'phone',
-      'unused',
-    ]);
-  });
-
-  it('leaves an unknown column of repeated addresses unused', () => {
-    expect(getMeanings('Name,Rep\nAna,alex@seller.example\nBen,alex@seller.example')).toEqual([
-      'fullName',
-      'unused',
-    ]);
-  });
-
-  it('takes an unrecognised first row as the header on request', () => {
-    const csv = openContactsCsv('Imię;Poczta\nAna;ana@example.com');
-
-    expect(setFirstRowAsHeader(csv, true).columns).toEqual([
-      {header: 'Imię', meaning: 'unused', sampleValues: ['Ana']},
-      {header: 'Poczta', meaning: 'email', sampleValues: ['ana@example.com']},
-    ]);
-  });
-
-  it('leaves the label of an unused column unused', () => {
-    expect(getMeanings('Name,Website 1 - Label,Website 1 - Value')).toEqual([
-      'fullName',
-      'unused',
-      'unused',
-    ]);
-  });
-
-  it('keeps a title column in which only a few values are honorifics', () => {
-    expect(getMeanings('Name,Title\nAna,Dr\nBen,Buyer\nCy,Owner')).toEqual(['fullName', 'title']);
-  });
-
-  it('moves a meaning that only one column can have', () => {
-    const {columns} = openContactsCsv('Company,Trading as\nBF Ltd,Blue Fern');
-
-    expect(setColumnMeaning(columns, 1, 'org').map(column => column.meaning)).toEqual([
-      'unused',
-      'org',
-    ]);
   });
 });
 

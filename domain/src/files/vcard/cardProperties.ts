@@ -1,7 +1,7 @@
 import VCard from 'vcf';
 import {InputError} from '../../InputError';
 
-export interface CardProperty {
+interface CardProperty {
   /** The unescaped value. */
   text: string;
   /** The unescaped parts of a structured value, such as N or ORG. */
@@ -44,7 +44,7 @@ function decodeQuotedPrintable(value: string, charset = 'utf-8'): string {
   }
 
   const text = isLatin
-    ? value.replace(/=([A-F][\dA-F])/gi, (_, hex) => String.fromCharCode(parseInt(hex, 16)))
+    ? value.replace(/[=]([A-F][\dA-F])/gi, (_, hex) => String.fromCharCode(parseInt(hex, 16)))
     : value;
   try {
     return text.replace(/(?:=[\dA-F]{2})+/gi, bytes =>
@@ -100,7 +100,7 @@ export function parseCardProperties(cardText: string): PropertyReader {
   const version = /^VERSION:2\.1/im.test(cardText) ? '2.1' : '3.0';
   const lines = cardText
     .slice(0, endIndex)
-    .replace(QUOTED_PRINTABLE_PROPERTY_PATTERN, softLines => softLines.replace(/=[ \t]*\n/g, ''))
+    .replace(QUOTED_PRINTABLE_PROPERTY_PATTERN, softLines => softLines.replace(/[=][ \t]*\n/g, ''))
     .replace(/\n[ \t]/g, '')
     .split('\n');
   // vcf requires CRLF and a supported version, which some exporters leave out.
