@@ -1,4 +1,4 @@
-import {configure, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {configure, fireEvent, screen, waitFor, within} from '@testing-library/react-native';
 
 configure({asyncUtilTimeout: 20_000});
 
@@ -36,5 +36,10 @@ export function openTab(name: Name) {
 export async function openMenuEntry(name: Name) {
   await pressButton('Open menu');
   // The drawer reveals itself through animated props, which Jest leaves at their first value.
-  fireEvent.press(await screen.findByRole('menuitem', {name, includeHiddenElements: true}));
+  const options = {includeHiddenElements: true};
+  const entries = await screen.findAllByRole('menuitem', options);
+  const [entry] = entries.filter(
+    item => within(item).queryByText(name, options) ?? within(item).queryByLabelText(name, options),
+  );
+  fireEvent.press(entry);
 }

@@ -1,11 +1,21 @@
+import {doc, setDoc, Timestamp, updateDoc} from 'firebase/firestore';
+import {buildContact} from '../../src/services/contacts/buildContact';
 import {DOWNLOAD_PAGE_SIZE} from '../../src/sync/download';
+import {MAX_COMMIT_DELAY_MS} from '../../src/sync/downloadState';
 import {
+  adminFirestore,
   createTestAccount,
   readServerDocument,
   type TestAccount,
   writeServerDocument,
 } from '../support/server';
-import {createTestClient, startTestClient, syncClients} from '../support/testClient';
+import {
+  createTestClient,
+  startTestClient,
+  syncClients,
+  type TestClient,
+} from '../support/testClient';
+import {buildTestDraft} from '../support/testContext';
 import {waitUntil} from '../support/waitUntil';
 import {
   createTwoPhones,
@@ -59,6 +69,40 @@ describe('the first download of contacts that share one syncedAt', () => {
     await waitUntil(() => phone.sync.getStatus().isRestored);
 
     expect(await readLocalDocuments(phone, 'contacts')).toHaveLength(contactCount);
+  });
+});
+
+describe('download cursors', () => {
+  function storeBackdatedContact(phone: TestClient, ageMs: number) {
+    const {id, ...fields} = buildContact(phone, buildTestDraft());
+    return setDoc(doc(adminFirestore, 'contacts', id), {
+      ...fields,
+      syncedAt: Timestamp.fromMillis(Date.now() - ageMs),
+    });
+  }
+
+  it('finds a write that committed after a write with a later syncedAt', async () => {
+    const {secondPhone} = await createTwoPhones();
+    await storeBackdatedContact(secondPhone, MAX_COMMIT_DELAY_MS / 2);
+
+    const restartedPhone = await secondPhone.restart();
+    await syncClients(restartedPhone);
+
+    expect(await readLocalDocuments(restartedPhone, 'contacts')).toHaveLength(2);
+  });
+
+  it('does not download an older contact again after a restart', async () => {
+    const phone = await createTestClient(await createTestAccount());
+    await storeBackdatedContact(phone, 2 * MAX_COMMIT_DELAY_MS);
+    await syncClients(phone);
+    const [contact] = await readLocalDocuments(phone, 'contacts');
+    // This leaves syncedAt as it is, so only a repeated download can bring the title to the phone.
+    await updateDoc(doc(adminFirestore, 'contacts', contact.id), {title: 'Downloaded again'});
+
+    const restartedPhone = await phone.restart();
+    await syncClients(restartedPhone);
+
+    expect(await readLocalContact(restartedPhone, contact.id)).toMatchObject({title: null});
   });
 });
 

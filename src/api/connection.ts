@@ -45,6 +45,12 @@ export function subscribeToIdentity(
   );
 }
 
+/** Returns the server's time at which it issued the current ID token. */
+export async function getTokenIssueTime(firebase: FirebaseClient): Promise<number> {
+  const token = await firebase.auth.currentUser?.getIdTokenResult();
+  return Number(token?.claims.iat ?? 0) * 1000;
+}
+
 export function endAuthSession(firebase: FirebaseClient): Promise<void> {
   return signOut(firebase.auth);
 }

@@ -39,7 +39,8 @@ export type RemoteDocument<Name extends CollectionName> =
 
 export interface RemotePage<Name extends CollectionName> {
   documents: RemoteDocument<Name>[];
-  cursor: DownloadCursor | null;
+  /** The cursor of each document. */
+  cursors: DownloadCursor[];
 }
 
 export function parseSnapshot<Name extends CollectionName>(
@@ -58,6 +59,10 @@ export function parseSnapshot<Name extends CollectionName>(
 function getCursor(snapshot: DocumentSnapshot): DownloadCursor {
   const {seconds, nanoseconds}: Timestamp = snapshot.get('syncedAt');
   return {seconds, nanoseconds, documentId: snapshot.id};
+}
+
+export function getCursorTime(cursor: DownloadCursor): number {
+  return new Timestamp(cursor.seconds, cursor.nanoseconds).toMillis();
 }
 
 function buildOwnerQuery(
@@ -102,7 +107,7 @@ export async function fetchChanges<Name extends CollectionName>(
   const {docs} = snapshot;
   return {
     documents: docs.map(documentSnapshot => parseSnapshot(collection, documentSnapshot)),
-    cursor: docs.length > 0 ? getCursor(docs[docs.length - 1]) : cursor,
+    cursors: docs.map(getCursor),
   };
 }
 

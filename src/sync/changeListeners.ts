@@ -1,7 +1,8 @@
 import {COLLECTION_NAMES, type CollectionName} from '@pitchfolio/domain';
-import {type DownloadCursor, listenToLatestChange} from '../api/documentDownload';
+import {type DownloadCursor, getCursorTime, listenToLatestChange} from '../api/documentDownload';
 import type {Unsubscribe} from '../utils/emitter';
-import {findDownloadCursor} from './download';
+import {findLatestCursor} from './download';
+import type {DownloadState} from './downloadState';
 import type {SyncContext} from './syncContext';
 
 interface ChangeObserver {
@@ -11,12 +12,17 @@ interface ChangeObserver {
   onError(): void;
 }
 
-export function listenToChanges(context: SyncContext, observer: ChangeObserver): Unsubscribe {
+export function listenToChanges(
+  context: SyncContext,
+  state: DownloadState,
+  observer: ChangeObserver,
+): Unsubscribe {
   async function compareWithCursor(
     collection: CollectionName,
     latestChange: DownloadCursor,
   ): Promise<void> {
-    const cursor = await findDownloadCursor(context, collection);
+    state.serverClock.observeTime(getCursorTime(latestChange));
+    const cursor = await findLatestCursor(context, state, collection);
     if (JSON.stringify(cursor) !== JSON.stringify(latestChange)) {
       observer.onCollectionChange(collection);
     }

@@ -1,7 +1,8 @@
-import type {CollectionName} from '@pitchfolio/domain';
+import {getTokenIssueTime} from '../api/connection';
 import {findDeviceState, storeDeviceState} from '../database/repositories/deviceState';
 import {listDocumentsToRefetch} from '../database/repositories/staleDocuments';
 import {countDocumentsToDownload, downloadCollection, refetchDocuments} from './download';
+import type {DownloadState} from './downloadState';
 import type {StatusTracker} from './statusTracker';
 import type {SyncContext} from './syncContext';
 import {uploadOutbox} from './upload';
@@ -19,7 +20,7 @@ export async function readIsRestored(context: SyncContext): Promise<boolean> {
 async function downloadChanges(
   context: SyncContext,
   tracker: StatusTracker,
-  changedCollections: Set<CollectionName>,
+  state: DownloadState,
 ): Promise<void> {
   function addRestoreProgress(documentCount: number): void {
     const {isRestored, restoreProgress} = tracker.getConditions();
@@ -30,12 +31,13 @@ async function downloadChanges(
     }
   }
 
+  state.serverClock.observeTime(await getTokenIssueTime(context.firebase));
   await refetchDocuments(context, await listDocumentsToRefetch(context.database));
-  while (changedCollections.size > 0) {
-    const downloads = [...changedCollections].map(collection =>
-      downloadCollection(context, collection, addRestoreProgress),
+  while (state.changedCollections.size > 0) {
+    const downloads = [...state.changedCollections].map(collection =>
+      downloadCollection(context, state, collection, addRestoreProgress),
     );
-    changedCollections.clear();
+    state.changedCollections.clear();
     // After one fails, the others must end too before the next cycle uploads.
     await Promise.allSettled(downloads);
     await Promise.all(downloads);
@@ -45,11 +47,11 @@ async function downloadChanges(
 async function restoreAccount(
   context: SyncContext,
   tracker: StatusTracker,
-  changedCollections: Set<CollectionName>,
+  state: DownloadState,
 ): Promise<void> {
   const totalCount = await countDocumentsToDownload(context);
   tracker.update({restoreProgress: {completedCount: 0, totalCount}});
-  await downloadChanges(context, tracker, changedCollections);
+  await downloadChanges(context, tracker, state);
   await context.database.runTransaction(transaction =>
     storeDeviceState(transaction, IS_RESTORED_KEY, true),
   );
@@ -63,16 +65,16 @@ async function restoreAccount(
 export async function runSyncCycle(
   context: SyncContext,
   tracker: StatusTracker,
-  changedCollections: Set<CollectionName>,
+  state: DownloadState,
 ): Promise<void> {
   do {
     await uploadOutbox(context, batch =>
-      batch.forEach(entry => changedCollections.add(entry.collection)),
+      batch.forEach(entry => state.changedCollections.add(entry.collection)),
     );
     if (tracker.getConditions().isRestored) {
-      await downloadChanges(context, tracker, changedCollections);
+      await downloadChanges(context, tracker, state);
     } else {
-      await restoreAccount(context, tracker, changedCollections);
+      await restoreAccount(context, tracker, state);
     }
     await context.reconcile();
     await tracker.refreshCounts();

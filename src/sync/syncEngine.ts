@@ -1,4 +1,4 @@
-import {COLLECTION_NAMES, type CollectionName} from '@pitchfolio/domain';
+import {COLLECTION_NAMES} from '@pitchfolio/domain';
 import {
   endAuthSession,
   fetchIsSessionValid,
@@ -12,6 +12,7 @@ import {resetUnreadableDocuments} from '../database/repositories/staleDocuments'
 import type {Unsubscribe} from '../utils/emitter';
 import {createSerialRunner} from '../utils/serialRunner';
 import {listenToChanges} from './changeListeners';
+import {createDownloadState, MAX_COMMIT_DELAY_MS, rewindCollections} from './downloadState';
 import {createStatusTracker} from './statusTracker';
 import type {SyncContext} from './syncContext';
 import {readIsRestored, runSyncCycle} from './syncCycle';
@@ -36,10 +37,11 @@ export async function createSyncEngine(context: SyncContext): Promise<SyncEngine
   await database.runTransaction(resetUnreadableDocuments);
   await tracker.refreshCounts();
 
-  const changedCollections = new Set<CollectionName>(COLLECTION_NAMES);
+  const downloadState = createDownloadState();
   const requestCycle = createSerialRunner(attemptCycle);
   let stopListeners: Unsubscribe | null = null;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let rereadTimer: ReturnType<typeof setTimeout> | undefined;
   let retryDelayMs = MIN_RETRY_DELAY_MS;
   let isRequeueRequested = false;
 
@@ -48,8 +50,8 @@ export async function createSyncEngine(context: SyncContext): Promise<SyncEngine
     return isSignedIn === true && isOnline;
   }
 
-  function markAllCollectionsChanged(): void {
-    COLLECTION_NAMES.forEach(collection => changedCollections.add(collection));
+  function rewindAllCollections(): void {
+    rewindCollections(downloadState, COLLECTION_NAMES);
   }
 
   function scheduleRetry(): void {
@@ -58,15 +60,25 @@ export async function createSyncEngine(context: SyncContext): Promise<SyncEngine
     retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
   }
 
+  function scheduleReread(): void {
+    if (downloadState.provisionalCursors.size > 0 && canSync()) {
+      rereadTimer ??= setTimeout(() => {
+        rereadTimer = undefined;
+        rewindCollections(downloadState, downloadState.provisionalCursors.keys());
+        void requestCycle();
+      }, MAX_COMMIT_DELAY_MS);
+    }
+  }
+
   function closeListeners(): void {
     stopListeners?.();
     stopListeners = null;
   }
 
   function openListeners(): void {
-    stopListeners ??= listenToChanges(context, {
+    stopListeners ??= listenToChanges(context, downloadState, {
       onCollectionChange(collection) {
-        changedCollections.add(collection);
+        downloadState.changedCollections.add(collection);
         void requestCycle();
       },
       onConnectionChange(isServerReachable) {
@@ -77,7 +89,7 @@ export async function createSyncEngine(context: SyncContext): Promise<SyncEngine
       },
       onError() {
         closeListeners();
-        markAllCollectionsChanged();
+        rewindAllCollections();
         scheduleRetry();
       },
     });
@@ -86,11 +98,11 @@ export async function createSyncEngine(context: SyncContext): Promise<SyncEngine
   /** Returns false, and signs out, when the server has ended the session. */
   async function runAuthenticatedCycle(): Promise<boolean> {
     try {
-      await runSyncCycle(context, tracker, changedCollections);
+      await runSyncCycle(context, tracker, downloadState);
       if (isRequeueRequested) {
         isRequeueRequested = false;
         await database.runTransaction(requeueOutboxEntries);
-        await runSyncCycle(context, tracker, changedCollections);
+        await runSyncCycle(context, tracker, downloadState);
       }
       return true;
     } catch (error) {
@@ -121,6 +133,7 @@ export async function createSyncEngine(context: SyncContext): Promise<SyncEngine
       openListeners();
       if (await runAuthenticatedCycle()) {
         retryDelayMs = MIN_RETRY_DELAY_MS;
+        scheduleReread();
         tracker.completeCycle();
         return true;
       }
@@ -129,13 +142,13 @@ export async function createSyncEngine(context: SyncContext): Promise<SyncEngine
         handleCycleFailure(error);
       }
     }
-    markAllCollectionsChanged();
+    rewindAllCollections();
     return false;
   }
 
   async function syncNow(): Promise<boolean> {
     await firebase.auth.authStateReady();
-    markAllCollectionsChanged();
+    rewindAllCollections();
     // An upload that has lost its connection stays pending, so the status also ends the wait.
     return canSync() && tracker.raceWithInterruption(requestCycle());
   }
@@ -143,7 +156,7 @@ export async function createSyncEngine(context: SyncContext): Promise<SyncEngine
   function handleNetworkChange(isOnline: boolean): void {
     setFirestoreOnline(firebase, isOnline).catch(context.reportError);
     tracker.update({isOnline, isServerReachable: true, isCycleComplete: false});
-    markAllCollectionsChanged();
+    rewindAllCollections();
     void requestCycle();
   }
 
@@ -177,6 +190,7 @@ export async function createSyncEngine(context: SyncContext): Promise<SyncEngine
       closeListeners();
       clearTimeout(authLoadTimer);
       clearTimeout(retryTimer);
+      clearTimeout(rereadTimer);
       tracker.update({isOnline: false});
     };
   }
