@@ -8,7 +8,7 @@ async function openDeviceImport(app: SceneDriver): Promise<void> {
 export const scenes: Scene[] = [
   {
     name: 'duplicates-merged',
-    async run(app) {
+    async run(app: SceneDriver): Promise<void> {
       await app.openMenuEntry('Duplicates');
       await app.waitForText('Nora Whitfield');
       await app.captureScreen('duplicates-review');
@@ -22,7 +22,7 @@ export const scenes: Scene[] = [
   {
     name: 'duplicates-review-empty',
     login: 'empty',
-    async run(app) {
+    async run(app: SceneDriver): Promise<void> {
       await app.openMenuEntry('Duplicates');
       await app.waitForText('No recent merges');
       await app.captureScreen('duplicates-merged-empty');
@@ -33,7 +33,7 @@ export const scenes: Scene[] = [
   {
     name: 'device-import-settings',
     login: 'empty',
-    async run(app) {
+    async run(app: SceneDriver): Promise<void> {
       await openDeviceImport(app);
       await app.captureScreen('device-import-intro');
       await app.pressButton('Choose contacts');
@@ -61,7 +61,7 @@ export const scenes: Scene[] = [
   {
     name: 'device-import-banner',
     login: 'empty',
-    async run(app) {
+    async run(app: SceneDriver): Promise<void> {
       await app.controlAdapters(({deviceContacts}) => {
         deviceContacts.setRecords([]);
         deviceContacts.setPromptResult('limited');
@@ -84,7 +84,7 @@ export const scenes: Scene[] = [
   {
     name: 'device-import-progress',
     login: 'empty',
-    async run(app) {
+    async run(app: SceneDriver): Promise<void> {
       await openDeviceImport(app);
       // The import ends by storing its time. A write that never settles keeps its progress shown.
       await app.controlAdapters(({settingsStorage}) => {

@@ -58,7 +58,9 @@ async function applyWithdrawal(
     return revertDetailChange(details, withdrawal.change, [...ownSources, ...mergedSiblings]);
   }
 
-  const listIds = subtractIds(withdrawal.listIds, merge.survivorListIds);
+  const listIds = subtractIds(merge.absorbedListIds, merge.survivorListIds).filter(id =>
+    withdrawal.listIds.includes(id),
+  );
   const laterMerges = siblingMerges.filter(
     ({absorbedId}) => getMergeIndex(absorbedId) > getMergeIndex(merge.absorbedId),
   );

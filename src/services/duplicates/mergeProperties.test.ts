@@ -20,7 +20,7 @@ import {getListIds} from './listMembership';
 import {mergeDuplicates} from './mergeDuplicates';
 import {undoMerge} from './undoMerge';
 
-const PROPERTY_OPTIONS = {seed: 20_270_108, numRuns: Number(process.env.DUP_RUNS ?? 30)};
+const PROPERTY_OPTIONS = {seed: 20_270_108, numRuns: 40};
 
 interface ContactInput {
   draft: ContactDraft;

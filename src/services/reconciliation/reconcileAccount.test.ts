@@ -24,6 +24,7 @@ import {keepSeparate, mergePossibleDuplicate} from '../duplicates/reviewDuplicat
 import {undoMerge} from '../duplicates/undoMerge';
 import {scheduleFollowUp} from '../followUps/scheduleFollowUp';
 import {deleteHistoryItems} from '../history/deleteHistoryItems';
+import {addListMembers} from '../lists/listMembers';
 import {createNote} from '../notes/createNote';
 import {reconcileAccount} from './reconcileAccount';
 
@@ -243,6 +244,23 @@ describe.each([
     expect(await listVisibleNames(phone)).toEqual(['Ana Reed', 'Ben Cole']);
     expect(await listReviewPairs(phone)).toEqual([]);
   });
+});
+
+it("keeps an outer survivor's own list when an inner merge from another phone is undone", async () => {
+  const {phone, otherPhone, ana, ben, listId, syncAndCompare} = await createAccount(true);
+  const cy = await insertTestContact(otherPhone, {
+    firstName: 'Cy',
+    phones: [SWITCHBOARD],
+    createdAt: -1,
+  });
+  await mergePair(otherPhone, cy, ana);
+  await addListMembers(otherPhone, listId, [cy.id]);
+  const merge = await mergePair(phone, ana, ben);
+  await syncAndCompare();
+
+  await undoMerge(phone, merge.id);
+
+  expect(await getMemberIds(phone, listId)).toEqual([ben.id, cy.id]);
 });
 
 it('deletes records that were added to a deleted contact', async () => {
