@@ -98,6 +98,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.sm,
+    rowGap: 2,
   },
   name: {flexShrink: 1},
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},

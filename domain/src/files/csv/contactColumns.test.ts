@@ -43,6 +43,10 @@ describe('columns', () => {
     expect(getMeanings('Name,Title\nAna,Dr\nBen,Buyer\nCy,Owner')).toEqual(['fullName', 'title']);
   });
 
+  it('does not take a row with a number as the header', () => {
+    expect(openContactsCsv('Ana Reed,Mobile,4155550132').table.headerRowNumber).toBe(0);
+  });
+
   it('moves a meaning that only one column can have', () => {
     const {columns} = openContactsCsv('Company,Trading as\nBF Ltd,Blue Fern');
 

@@ -143,7 +143,9 @@ function getContentMeaning(values: string[]): ColumnMeaning | null {
 
 /** Returns 0 for a row that holds an address or a number, which makes it data. */
 export function countContactHeaders(cells: string[]): number {
-  const isDataRow = cells.some(cell => isValidEmailAddress(cell) || isFormattedPhoneNumber(cell));
+  const isDataRow = cells.some(
+    cell => isValidEmailAddress(cell) || isFormattedPhoneNumber(cell) || /^\d{7,}$/.test(cell),
+  );
   return isDataRow ? 0 : cells.filter(cell => getHeaderMeaning(cell) !== 'unused').length;
 }
 

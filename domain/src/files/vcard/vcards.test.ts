@@ -133,6 +133,7 @@ describe('files', () => {
       'lower-case property names',
       TWO_CARDS.replace(/^[A-Z]+:(?:VCARD)?/gm, name => name.toLowerCase()),
     ],
+    ['no BEGIN lines', TWO_CARDS.replaceAll('BEGIN:VCARD\r\n', '')],
     ['no version', TWO_CARDS.replaceAll('VERSION:3.0\r\n', '')],
     ['an embedded agent', TWO_CARDS.replace('FN:', `AGENT:\r\n${buildCard(['FN:Cy Park'])}FN:`)],
     ['a note that quotes a marker', TWO_CARDS.replace('FN:', 'NOTE:BEGIN:VCARD\r\nFN:')],
