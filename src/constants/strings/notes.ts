@@ -4,7 +4,7 @@ export const noteStrings = {
   newTitle: 'New note',
   editTitle: 'Edit note',
   formatBodyLabel: (name: string | null): string => (name ? `Note about ${name}` : 'Note'),
-  bodyPlaceholder: 'What did you talk about?',
+  bodyPlaceholder: 'Type or dictate what you talked about',
   dictationHint: 'To dictate, tap the microphone on your keyboard.',
   draftKept: 'Draft kept',
   discard: 'Discard',

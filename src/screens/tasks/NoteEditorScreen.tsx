@@ -63,7 +63,6 @@ function NoteEditor({title, draft}: {title: string; draft: NoteDraft}): ReactEle
           <Button label={commonStrings.save} isBusy={editor.isSaving} onPress={editor.saveNote} />
         </ButtonRow>
       }>
-      <Banner icon="microphone-outline" message={noteStrings.dictationHint} />
       <TextField
         label={noteStrings.formatBodyLabel(contactName)}
         hint={editor.isDirty ? noteStrings.draftKept : undefined}
@@ -77,6 +76,7 @@ function NoteEditor({title, draft}: {title: string; draft: NoteDraft}): ReactEle
         autoComplete="off"
         containerStyle={styles.field}
       />
+      <Banner icon="microphone-outline" message={noteStrings.dictationHint} />
     </Screen>
   );
 }
