@@ -6,14 +6,7 @@ import {updateContact} from '../../src/services/contacts/updateContact';
 import type {ServiceContext} from '../../src/services/context';
 import {logInteraction} from '../../src/services/history/logInteraction';
 import {createId} from '../../src/utils/ids';
-import {
-  openMenuEntry,
-  openTab,
-  pressButton,
-  pressControl,
-  renderApp,
-  typeText,
-} from '../support/renderApp';
+import {openTab, pressButton, pressControl, renderApp, typeText} from '../support/renderApp';
 import {readServerDocument, readServerDocuments, writeServerDocument} from '../support/server';
 import {createTestClient, syncClients} from '../support/testClient';
 import {buildTestEmail, buildTestPhone, insertTestContact} from '../support/testContext';
@@ -128,15 +121,15 @@ it('merges two imported contacts that share an email address (check 7)', async (
 
   await pressButton('Import from device');
   await pressButton('Import all contacts');
-  await pressButton('Done');
+  await pressButton(/Review duplicates/);
 
+  expect(await screen.findAllByText(/Same email address/)).toHaveLength(1);
+  await pressButton('Back');
+  await pressButton('Done');
   expect(await screen.findByText('All contacts · 1')).toBeOnTheScreen();
   await pressButton('More for Ana Reed');
   expect(await screen.findByRole('button', {name: 'Call (415) 555-0132'})).toBeOnTheScreen();
   expect(screen.getByRole('button', {name: 'Call (212) 555-0147'})).toBeOnTheScreen();
-  await pressButton('Close');
-  await openMenuEntry('Duplicates');
-  expect(await screen.findAllByText(/Same email address/)).toHaveLength(1);
 });
 
 it('shows score 0 for a bounced address and "Best" on another (check 8)', async () => {
