@@ -13,7 +13,7 @@ export const scenes: Scene[] = [
     name: 'sign-in-link-expired',
     login: 'signedOut',
     expectedErrors: [REFUSED_REQUEST_PATTERN],
-    async run(app) {
+    async run(app: SceneDriver): Promise<void> {
       await app.waitForText('Forgot password?');
       await app.captureScreen('sign-in');
       await app.typeText('Email address', app.account.email);
@@ -40,7 +40,7 @@ export const scenes: Scene[] = [
   {
     name: 'vcard-incomplete',
     login: 'signedOut',
-    async run(app) {
+    async run(app: SceneDriver): Promise<void> {
       await app.pressButton('Create an account');
       await app.typeText('Email address', `new.${app.account.email}`);
       await app.pressButton('Create account');
@@ -61,7 +61,7 @@ export const scenes: Scene[] = [
   {
     name: 'vcard-sent',
     isIsolated: true,
-    async run(app) {
+    async run(app: SceneDriver): Promise<void> {
       await app.openMenuEntry('Share vCard');
       await app.captureScreen('vcard');
       await app.pressButton('Share vCard');
@@ -77,7 +77,7 @@ export const scenes: Scene[] = [
   {
     name: 'sign-out-unsynced',
     login: 'empty',
-    async run(app) {
+    async run(app: SceneDriver): Promise<void> {
       await openExpiredLink(app, 'jo.park@northfield.example');
       await app.captureScreen('sign-in-link-other-account');
       await app.pressButton('Stay signed in');

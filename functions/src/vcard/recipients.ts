@@ -4,7 +4,7 @@ import {
   selectVcardRecipients,
   type VcardRecipient,
 } from '@pitchfolio/domain';
-import {FieldPath, type Query, type QueryDocumentSnapshot} from 'firebase-admin/firestore';
+import {FieldPath, type Query} from 'firebase-admin/firestore';
 import {firestore} from '../common/admin';
 import {parseDocument} from '../common/documents';
 import {getEmailScoreReference} from '../mail';
