@@ -146,8 +146,9 @@ export const assignmentStrings = {
   notListOwner: 'Only the owner of this list can share or withdraw it.',
   discardNotice: "Something you shared stays private, because you're no longer in that company.",
   contactDescription:
-    'Employees and partners can see these details. Your notes and history stay private.',
-  listDescription: 'Employees and partners can see this list and its contacts.',
+    'Lets employees and partners see these details. Your notes and history stay private.',
+  listDescription: 'Lets employees and partners see this list and its contacts.',
+  removeFromListsFirst: 'To make this contact private, take it out of your shared lists first.',
   shareConfirm: 'Share list',
   sharingProgress: 'Sharing contacts',
   withdrawalProgress: 'Withdrawing contacts',

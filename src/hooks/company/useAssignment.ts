@@ -49,7 +49,8 @@ export function useListAssignment(list: List, companyName: string): ListAssignme
       message: assignmentStrings.formatShareMessage(ownCount),
       confirmLabel: assignmentStrings.shareConfirm,
     };
-    if (isAssigned && !(await requestConfirmation(confirmation))) {
+    // Without a company there is nothing to confirm, and setListAssignment says why.
+    if (isAssigned && profile.companyId && !(await requestConfirmation(confirmation))) {
       return;
     }
 

@@ -4,6 +4,7 @@ import {SwitchRow} from '../../components';
 import {assignmentStrings, companyStrings} from '../../constants/strings/company';
 import {useAssigningListNames, useSetContactAssignment} from '../../hooks/company/useAssignment';
 import {useCompany} from '../../hooks/company/useCompany';
+import {showToast} from '../../store/toasts';
 
 /** Assigns one of the user's own contacts to their company, or withdraws it, at once. */
 export function ContactAssignmentSwitch({contact}: {contact: Contact}): ReactElement {
@@ -15,14 +16,21 @@ export function ContactAssignmentSwitch({contact}: {contact: Contact}): ReactEle
     ? assignmentStrings.formatAssignedByLists(listNames)
     : assignmentStrings.contactDescription;
 
+  function handleChange(isAssigned: boolean): void {
+    if (isAssignedByList) {
+      showToast({tone: 'info', message: assignmentStrings.removeFromListsFirst});
+    } else {
+      assignment.mutate(isAssigned);
+    }
+  }
+
   return (
     <SwitchRow
       icon="office-building-outline"
       label={assignmentStrings.formatLabel(company?.name ?? companyStrings.unknownName)}
       description={company ? description : assignmentStrings.noCompany}
       value={contact.companyId === company?.id}
-      isDisabled={!company || isAssignedByList}
-      onValueChange={assignment.mutate}
+      onValueChange={handleChange}
     />
   );
 }

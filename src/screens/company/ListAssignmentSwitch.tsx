@@ -21,7 +21,7 @@ export function ListAssignmentSwitch({list}: {list: List}): ReactElement {
         label={assignmentStrings.formatLabel(companyName)}
         description={company ? assignmentStrings.listDescription : assignmentStrings.noCompany}
         value={isAssigned}
-        isDisabled={!company || mutation.isPending}
+        isDisabled={mutation.isPending}
         onValueChange={mutation.mutate}
       />
       {progress && (
