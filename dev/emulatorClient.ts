@@ -1,5 +1,6 @@
 import {connectAuthEmulator, type Persistence} from 'firebase/auth';
 import {connectFirestoreEmulator} from 'firebase/firestore';
+import {connectFirestoreEmulator as connectRestFirestoreEmulator} from 'firebase/firestore/lite';
 import {connectFunctionsEmulator} from 'firebase/functions';
 import {createFirebaseClient, type FirebaseClient} from '../src/api/firebaseClient';
 import {EMULATOR_PROJECT_ID, LOOPBACK_HOST, PORTS, type Ports} from './ports';
@@ -22,6 +23,7 @@ export function createEmulatorClient(options: EmulatorClientOptions): FirebaseCl
   );
   connectAuthEmulator(client.auth, `http://${host}:${ports.auth}`, {disableWarnings: true});
   connectFirestoreEmulator(client.firestore, host, ports.firestore);
+  connectRestFirestoreEmulator(client.restFirestore, host, ports.firestore);
   connectFunctionsEmulator(client.functions, host, ports.functions);
   return client;
 }

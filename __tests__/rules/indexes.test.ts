@@ -28,7 +28,14 @@ const QUERIES_BY_FILE: Record<string, QueryShape[]> = {
     {
       collections: COLLECTION_NAMES,
       filters: ['ownerId'],
-      order: {fields: ['syncedAt', DOCUMENT_ID], directions: ['ASCENDING', 'DESCENDING']},
+      order: {fields: ['syncedAt', DOCUMENT_ID], directions: ['ASCENDING']},
+    },
+  ],
+  'src/api/latestChange.ts': [
+    {
+      collections: COLLECTION_NAMES,
+      filters: ['ownerId'],
+      order: {fields: ['syncedAt', DOCUMENT_ID], directions: ['DESCENDING']},
     },
   ],
   'functions/src/accounts/purgeAccount.ts': [

@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import type {User} from '@pitchfolio/domain';
+import {COLLECTION_NAMES, type User} from '@pitchfolio/domain';
 import {deleteApp, initializeApp} from 'firebase/app';
 import {
   collection,
@@ -14,8 +14,11 @@ import {
   setLogLevel,
   terminate,
   where,
+  writeBatch,
 } from 'firebase/firestore';
+import {setLogLevel as setRestLogLevel} from 'firebase/firestore/lite';
 import {EMULATOR_PROJECT_ID, getLoopbackUrl, LOOPBACK_HOST, PORTS} from '../../dev/ports';
+import {registerCleanup} from './cleanup';
 
 export interface TestAccount {
   userId: string;
@@ -25,6 +28,7 @@ export interface TestAccount {
 
 // The SDK logs each denied write and lost connection, which tests cause on purpose.
 setLogLevel('silent');
+setRestLogLevel('silent');
 
 const adminApp = initializeApp({projectId: EMULATOR_PROJECT_ID}, 'admin');
 
@@ -32,7 +36,7 @@ const adminApp = initializeApp({projectId: EMULATOR_PROJECT_ID}, 'admin');
 export const adminFirestore = getFirestore(adminApp);
 connectFirestoreEmulator(adminFirestore, LOOPBACK_HOST, PORTS.firestore, {mockUserToken: 'owner'});
 
-afterAll(async () => {
+registerCleanup(async () => {
   await terminate(adminFirestore);
   await deleteApp(adminApp);
 });
@@ -61,13 +65,30 @@ export function writeServerDocument(collectionName: string, id: string, fields: 
   );
 }
 
+// The emulator scans a whole collection for each query, so leftovers slow every later test.
+async function deleteServerDocuments(ownerId: string) {
+  const batch = writeBatch(adminFirestore);
+  await Promise.all(
+    COLLECTION_NAMES.filter(name => name !== 'users').map(async name => {
+      for (const {id} of await readServerDocuments(name, ownerId)) {
+        batch.delete(doc(adminFirestore, name, id));
+      }
+    }),
+  );
+  await batch.commit();
+}
+
 /** Calls an administrative method of the Auth emulator, such as `accounts:update`. */
 export async function callAuthEmulator(method: string, body: object) {
   const response = await fetch(
     `${getLoopbackUrl(PORTS.auth)}/identitytoolkit.googleapis.com/v1/projects/${EMULATOR_PROJECT_ID}/${method}`,
     {
       method: 'POST',
-      headers: {authorization: 'Bearer owner', 'content-type': 'application/json'},
+      headers: {
+        authorization: 'Bearer owner',
+        'content-type': 'application/json',
+        connection: 'close',
+      },
       body: JSON.stringify(body),
     },
   );
@@ -96,6 +117,7 @@ export async function createTestAccount({
     password,
     emailVerified: isEmailConfirmed,
   });
+  registerCleanup(() => deleteServerDocuments(userId));
   if (profile !== null) {
     await writeServerDocument('users', userId, {
       ownerId: userId,

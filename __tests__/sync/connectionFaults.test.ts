@@ -67,7 +67,7 @@ describe("a connection cut after the server's commit", () => {
     return {proxy, firstPhone, contact};
   }
 
-  it("does not let the SDK's replay overwrite the newer edit", async () => {
+  it('does not let the repeated batch overwrite the newer edit', async () => {
     const {proxy, firstPhone, contact} = await loseAcknowledgement();
 
     proxy.setMode('open');

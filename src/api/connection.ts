@@ -1,6 +1,10 @@
+import {FirebaseError} from 'firebase/app';
 import {onAuthStateChanged, signOut} from 'firebase/auth';
-import {disableNetwork, doc, enableNetwork, getDocFromServer} from 'firebase/firestore';
+import {disableNetwork, enableNetwork} from 'firebase/firestore';
+import {doc, getDoc} from 'firebase/firestore/lite';
+import type {NetworkAdapter} from '../platform';
 import type {Unsubscribe} from '../utils/emitter';
+import {awaitResponse} from './awaitResponse';
 import {getErrorCode} from './errorCode';
 import type {FirebaseClient} from './firebaseClient';
 
@@ -9,7 +13,16 @@ export interface AccountIdentity {
   email: string;
 }
 
+/** What a request about the user's own documents needs. */
+export interface AccountConnection {
+  firebase: FirebaseClient;
+  network: NetworkAdapter;
+  userId: string;
+}
+
+// The REST client reports a request that failed without a status as `unknown`.
 const CONNECTION_ERROR_CODES = [
+  'unknown',
   'unavailable',
   'deadline-exceeded',
   'cancelled',
@@ -56,23 +69,32 @@ export function endAuthSession(firebase: FirebaseClient): Promise<void> {
 }
 
 /** Asks the server whether the session of `userId` can still write. Rejects without a connection. */
-export async function fetchIsSessionValid(
-  firebase: FirebaseClient,
-  userId: string,
-): Promise<boolean> {
+export async function fetchIsSessionValid({
+  firebase,
+  network,
+  userId,
+}: AccountConnection): Promise<boolean> {
   const user = firebase.auth.currentUser;
   if (user?.uid !== userId) {
     return false;
   }
   try {
-    await user.getIdToken(true);
-    const snapshot = await getDocFromServer(doc(firebase.firestore, 'users', userId));
+    await awaitResponse(network, () => user.getIdToken(true));
+    const snapshot = await awaitResponse(network, () =>
+      getDoc(doc(firebase.restFirestore, 'users', userId)),
+    );
     return !snapshot.get('deletedAt');
   } catch (error) {
     if (isAccessError(error)) {
       return false;
     }
     throw error;
+  }
+}
+
+export async function assertSessionIsValid(account: AccountConnection): Promise<void> {
+  if (!(await fetchIsSessionValid(account))) {
+    throw new FirebaseError('unauthenticated', `The session of user ${account.userId} has ended`);
   }
 }
 

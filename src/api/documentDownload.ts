@@ -4,27 +4,22 @@ import {
   doc,
   type DocumentSnapshot,
   documentId,
-  getCountFromServer,
-  getDocFromServer,
-  getDocsFromServer,
+  getCount,
+  getDoc,
+  getDocs,
   limit,
-  onSnapshot,
   orderBy,
-  type OrderByDirection,
   type Query,
   query,
   startAfter,
   Timestamp,
   where,
-} from 'firebase/firestore';
-import type {Unsubscribe} from '../utils/emitter';
-import {fetchIsSessionValid, isAccessError} from './connection';
-import type {FirebaseClient} from './firebaseClient';
+} from 'firebase/firestore/lite';
+import {awaitResponse} from './awaitResponse';
+import {type AccountConnection, fetchIsSessionValid, isAccessError} from './connection';
 
-interface Account {
-  firebase: FirebaseClient;
-  userId: string;
-}
+/** A snapshot from either Firestore client. */
+type Snapshot = Pick<DocumentSnapshot, 'id' | 'data' | 'get'>;
 
 /** Documents in one batch share `syncedAt`, so the cursor includes the document id. */
 export interface DownloadCursor {
@@ -45,7 +40,7 @@ export interface RemotePage<Name extends CollectionName> {
 
 export function parseSnapshot<Name extends CollectionName>(
   collection: Name,
-  snapshot: DocumentSnapshot,
+  snapshot: Snapshot,
 ): RemoteDocument<Name> {
   const {id} = snapshot;
   const data = snapshot.data();
@@ -56,7 +51,7 @@ export function parseSnapshot<Name extends CollectionName>(
   return document ? {id, state: 'present', document} : {id, state: 'unreadable'};
 }
 
-function getCursor(snapshot: DocumentSnapshot): DownloadCursor {
+export function getCursor(snapshot: Snapshot): DownloadCursor {
   const {seconds, nanoseconds}: Timestamp = snapshot.get('syncedAt');
   return {seconds, nanoseconds, documentId: snapshot.id};
 }
@@ -65,25 +60,17 @@ export function getCursorTime(cursor: DownloadCursor): number {
   return new Timestamp(cursor.seconds, cursor.nanoseconds).toMillis();
 }
 
-function buildOwnerQuery(
-  account: Account,
-  collection: CollectionName,
-  direction: OrderByDirection,
-): Query {
-  return query(
-    getCollectionReference(account.firebase.firestore, collection),
-    where('ownerId', '==', account.userId),
-    orderBy('syncedAt', direction),
-    orderBy(documentId(), direction),
-  );
-}
-
 function buildChangesQuery(
-  account: Account,
+  account: AccountConnection,
   collection: CollectionName,
   cursor: DownloadCursor | null,
 ): Query {
-  const ownerQuery = buildOwnerQuery(account, collection, 'asc');
+  const ownerQuery = query(
+    getCollectionReference(account.firebase.restFirestore, collection),
+    where('ownerId', '==', account.userId),
+    orderBy('syncedAt'),
+    orderBy(documentId()),
+  );
   if (!cursor) {
     return ownerQuery;
   }
@@ -93,18 +80,13 @@ function buildChangesQuery(
 
 /** Fetches up to `pageSize` documents that changed after `cursor`. Rejects without a connection. */
 export async function fetchChanges<Name extends CollectionName>(
-  account: Account,
+  account: AccountConnection,
   collection: Name,
   cursor: DownloadCursor | null,
   pageSize: number,
 ): Promise<RemotePage<Name>> {
-  const snapshot = await getDocsFromServer(
-    query(buildChangesQuery(account, collection, cursor), limit(pageSize)),
-  );
-  if (snapshot.metadata.hasPendingWrites) {
-    throw new Error(`A page of "${collection}" includes writes that the server has not confirmed`);
-  }
-  const {docs} = snapshot;
+  const pageQuery = query(buildChangesQuery(account, collection, cursor), limit(pageSize));
+  const {docs} = await awaitResponse(account.network, () => getDocs(pageQuery));
   return {
     documents: docs.map(documentSnapshot => parseSnapshot(collection, documentSnapshot)),
     cursors: docs.map(getCursor),
@@ -112,56 +94,29 @@ export async function fetchChanges<Name extends CollectionName>(
 }
 
 export async function fetchChangeCount(
-  account: Account,
+  account: AccountConnection,
   collection: CollectionName,
   cursor: DownloadCursor | null,
 ): Promise<number> {
-  const snapshot = await getCountFromServer(buildChangesQuery(account, collection, cursor));
+  const snapshot = await awaitResponse(account.network, () =>
+    getCount(buildChangesQuery(account, collection, cursor)),
+  );
   return snapshot.data().count;
 }
 
 export async function fetchDocument<Name extends CollectionName>(
-  account: Account,
+  account: AccountConnection,
   collection: Name,
   id: string,
 ): Promise<RemoteDocument<Name>> {
-  const {firebase, userId} = account;
+  const reference = doc(account.firebase.restFirestore, collection, id);
   try {
-    return parseSnapshot(
-      collection,
-      await getDocFromServer(doc(firebase.firestore, collection, id)),
-    );
+    return parseSnapshot(collection, await awaitResponse(account.network, () => getDoc(reference)));
   } catch (error) {
     // A company playbook that has passed to another admin is no longer the user's to read.
-    if (isAccessError(error) && (await fetchIsSessionValid(firebase, userId))) {
+    if (isAccessError(error) && (await fetchIsSessionValid(account))) {
       return {id, state: 'missing'};
     }
     throw error;
   }
-}
-
-export interface LatestChangeObserver {
-  onLatestChange(cursor: DownloadCursor): void;
-  onConnectionChange?(isConnected: boolean): void;
-  /** The listener has ended. */
-  onError(): void;
-}
-
-/** Reports the cursor of the collection's most recent change, at the cost of one read a batch. */
-export function listenToLatestChange(
-  account: Account,
-  collection: CollectionName,
-  observer: LatestChangeObserver,
-): Unsubscribe {
-  return onSnapshot(
-    query(buildOwnerQuery(account, collection, 'desc'), limit(1)),
-    {includeMetadataChanges: true},
-    ({docs, metadata}) => {
-      observer.onConnectionChange?.(!metadata.fromCache);
-      if (docs.length > 0 && !metadata.fromCache && !metadata.hasPendingWrites) {
-        observer.onLatestChange(getCursor(docs[0]));
-      }
-    },
-    observer.onError,
-  );
 }

@@ -10,22 +10,21 @@ import {
   arrayUnion,
   doc,
   type DocumentReference,
-  getDocFromServer,
+  getDoc,
   serverTimestamp,
   writeBatch,
-} from 'firebase/firestore';
-import type {FirebaseClient} from './firebaseClient';
+} from 'firebase/firestore/lite';
+import {awaitResponse} from './awaitResponse';
+import type {AccountConnection} from './connection';
 
-export interface Install {
-  firebase: FirebaseClient;
-  userId: string;
+interface Install extends AccountConnection {
   installId: string;
 }
 
 type SequencedWrite = DocumentWrite & {collection: CollectionName; sequence: number};
 
 function getInstallReference({firebase, userId, installId}: Install): DocumentReference {
-  return doc(firebase.firestore, 'users', userId, 'installs', installId);
+  return doc(firebase.restFirestore, 'users', userId, 'installs', installId);
 }
 
 function selectClientFields(collection: CollectionName, fields: DocumentFields): DocumentFields {
@@ -53,17 +52,14 @@ function buildPatchWrites(patch: DocumentPatch): DocumentFields[] {
   return Object.keys(removals).length > 0 ? [removals, otherChanges] : [otherChanges];
 }
 
-/**
- * Commits `writes` atomically with their sequence range, which the rules accept only once.
- * Without a connection the promise stays pending, and the SDK sends the batch on reconnecting.
- */
+/** Commits `writes` atomically with their sequence range, which the rules accept only once. */
 export async function commitWrites(install: Install, writes: SequencedWrite[]): Promise<void> {
-  const {firestore} = install.firebase;
-  const batch = writeBatch(firestore);
+  const {restFirestore} = install.firebase;
+  const batch = writeBatch(restFirestore);
   const syncFields = {ownerId: install.userId, syncedAt: serverTimestamp()};
 
   for (const write of writes) {
-    const reference = doc(firestore, write.collection, write.documentId);
+    const reference = doc(restFirestore, write.collection, write.documentId);
     if (write.operation === 'delete') {
       batch.set(reference, {isDeleted: true, ...syncFields});
     } else if (write.operation === 'create') {
@@ -79,11 +75,11 @@ export async function commitWrites(install: Install, writes: SequencedWrite[]): 
     firstSequence: writes[0].sequence,
     lastSequence: writes[writes.length - 1].sequence,
   });
-  await batch.commit();
+  await awaitResponse(install.network, () => batch.commit());
 }
 
 /** Returns the sequence number of the last write that the server has from `install`. */
 export async function fetchUploadedSequence(install: Install): Promise<number> {
-  const snapshot = await getDocFromServer(getInstallReference(install));
+  const snapshot = await awaitResponse(install.network, () => getDoc(getInstallReference(install)));
   return snapshot.get('lastSequence') ?? 0;
 }

@@ -1,12 +1,19 @@
 import {type FirebaseApp, type FirebaseOptions, initializeApp} from 'firebase/app';
 import {type Auth, initializeAuth, type Persistence} from 'firebase/auth';
 import {type Firestore, getFirestore} from 'firebase/firestore';
+import {
+  type Firestore as RestFirestore,
+  getFirestore as getRestFirestore,
+} from 'firebase/firestore/lite';
 import {type Functions, getFunctions} from 'firebase/functions';
 
 export interface FirebaseClient {
   app: FirebaseApp;
   auth: Auth;
+  /** For listeners. */
   firestore: Firestore;
+  /** For reads and writes. It has no cache or write queue, so each result is the server's. */
+  restFirestore: RestFirestore;
   functions: Functions;
 }
 
@@ -21,6 +28,7 @@ export function createFirebaseClient(
     app,
     auth: initializeAuth(app, {persistence}),
     firestore: getFirestore(app),
+    restFirestore: getRestFirestore(app),
     functions: getFunctions(app),
   };
 }

@@ -1,5 +1,6 @@
 import {COLLECTION_NAMES, type CollectionName} from '@pitchfolio/domain';
-import {type DownloadCursor, getCursorTime, listenToLatestChange} from '../api/documentDownload';
+import {type DownloadCursor, getCursorTime} from '../api/documentDownload';
+import {listenToLatestChange} from '../api/latestChange';
 import type {Unsubscribe} from '../utils/emitter';
 import {findLatestCursor} from './download';
 import type {DownloadState} from './downloadState';

@@ -21,13 +21,9 @@ export interface StatusTracker {
   subscribeToCycles(listener: () => void): Unsubscribe;
   update(changes: Partial<SyncConditions>): void;
   completeCycle(): void;
-  /** Resolves like `cycle`, or to false as soon as the connection or the session is lost. */
-  raceWithInterruption(cycle: Promise<boolean>): Promise<boolean>;
   /** Reads the pending, denied and unreadable counts from the database. */
   refreshCounts(): Promise<void>;
 }
-
-const INTERRUPTED_STATES: SyncStatus['state'][] = ['offline', 'signInRequired'];
 
 function getState(conditions: SyncConditions): SyncStatus['state'] {
   if (conditions.isSignedIn === false) {
@@ -60,7 +56,6 @@ export function createStatusTracker(
 ): StatusTracker {
   const statusChanges = createEmitter();
   const completedCycles = createEmitter();
-  const interruptions = createEmitter();
   let conditions: SyncConditions = {
     ...initialConditions,
     isSignedIn: null,
@@ -77,9 +72,6 @@ export function createStatusTracker(
   function update(changes: Partial<SyncConditions>): void {
     conditions = {...conditions, ...changes};
     const nextStatus = buildStatus(conditions);
-    if (nextStatus.state !== status.state && INTERRUPTED_STATES.includes(nextStatus.state)) {
-      interruptions.emit();
-    }
     if (JSON.stringify(nextStatus) !== JSON.stringify(status)) {
       status = nextStatus;
       statusChanges.emit();
@@ -95,12 +87,6 @@ export function createStatusTracker(
     completeCycle() {
       update({isCycleComplete: true, isServerReachable: true, hasFailed: false});
       completedCycles.emit();
-    },
-    raceWithInterruption(cycle) {
-      return new Promise((resolve, reject) => {
-        const unsubscribe = interruptions.subscribe(() => resolve(false));
-        cycle.then(resolve, reject).finally(unsubscribe);
-      });
     },
     async refreshCounts() {
       const unreadableCount = await countUnreadableDocuments(database);

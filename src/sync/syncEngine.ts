@@ -106,7 +106,7 @@ export async function createSyncEngine(context: SyncContext): Promise<SyncEngine
       }
       return true;
     } catch (error) {
-      if (!canSync() || !isAccessError(error) || (await fetchIsSessionValid(firebase, userId))) {
+      if (!canSync() || !isAccessError(error) || (await fetchIsSessionValid(context))) {
         throw error;
       }
       await endAuthSession(firebase);
@@ -149,8 +149,7 @@ export async function createSyncEngine(context: SyncContext): Promise<SyncEngine
   async function syncNow(): Promise<boolean> {
     await firebase.auth.authStateReady();
     rewindAllCollections();
-    // An upload that has lost its connection stays pending, so the status also ends the wait.
-    return canSync() && tracker.raceWithInterruption(requestCycle());
+    return requestCycle();
   }
 
   function handleNetworkChange(isOnline: boolean): void {

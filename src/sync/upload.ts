@@ -1,5 +1,5 @@
 import {omitSupersededChanges} from '@pitchfolio/domain';
-import {fetchIsSessionValid} from '../api/connection';
+import {assertSessionIsValid} from '../api/connection';
 import {commitWrites, fetchUploadedSequence} from '../api/documentUpload';
 import {getErrorCode} from '../api/errorCode';
 import {
@@ -68,20 +68,33 @@ function isSingleTransaction(batch: OutboxEntry[]): boolean {
   return batch[0].transactionId === batch[batch.length - 1].transactionId;
 }
 
-/** Returns false when the server denies `batch`. An ended session is not a denial, and rejects. */
-async function tryCommit(context: SyncContext, batch: OutboxEntry[]): Promise<boolean> {
-  try {
-    await commitWrites(context, batch);
-    return true;
-  } catch (error) {
-    const isDenial =
-      DENIAL_CODES.includes(getErrorCode(error) ?? '') &&
-      (await fetchIsSessionValid(context.firebase, context.userId));
-    if (isDenial) {
-      return false;
-    }
+/**
+ * Handles the `error` of a commit, or throws it when only time can help. Returns true when the
+ * batch must be retried one transaction at a time to find the cause.
+ */
+async function handleCommitError(
+  context: SyncContext,
+  batch: OutboxEntry[],
+  error: unknown,
+): Promise<boolean> {
+  const errorCode = getErrorCode(error) ?? '';
+  const isDenial = DENIAL_CODES.includes(errorCode);
+  if (!isDenial && errorCode !== 'unknown') {
     throw error;
   }
+
+  await assertSessionIsValid(context);
+  if (await removeObsoleteEntries(context, batch)) {
+    return false;
+  }
+  if (!isSingleTransaction(batch)) {
+    return true;
+  }
+  if (!isDenial) {
+    throw error;
+  }
+  await rejectTransaction(context, batch);
+  return false;
 }
 
 /** Uploads the pending entries in order, one batch at a time, until none is left. */
@@ -89,8 +102,8 @@ export async function uploadOutbox(
   context: SyncContext,
   onBatchStarted: (batch: OutboxEntry[]) => void,
 ): Promise<void> {
-  // Entries up to this sequence number were in a denied batch, and go one transaction at a time.
-  let lastDeniedSequence = 0;
+  // Entries up to this sequence number were in a failed batch, and go one transaction at a time.
+  let lastFailedSequence = 0;
 
   for (;;) {
     const entries = await listPendingEntries(context.database, MAX_BATCH_WRITE_COUNT + 1);
@@ -99,20 +112,19 @@ export async function uploadOutbox(
     }
     const [{sequence, transactionId}] = entries;
     const batch = selectBatch(
-      sequence <= lastDeniedSequence
+      sequence <= lastFailedSequence
         ? entries.filter(entry => entry.transactionId === transactionId)
         : entries,
     );
 
     onBatchStarted(batch);
-    if (await tryCommit(context, batch)) {
+    try {
+      await commitWrites(context, batch);
       await acknowledgeEntries(context, batch);
-    } else if (await removeObsoleteEntries(context, batch)) {
-      continue;
-    } else if (isSingleTransaction(batch)) {
-      await rejectTransaction(context, batch);
-    } else {
-      lastDeniedSequence = batch[batch.length - 1].sequence;
+    } catch (error) {
+      if (await handleCommitError(context, batch, error)) {
+        lastFailedSequence = batch[batch.length - 1].sequence;
+      }
     }
   }
 }
