@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {syncStrings} from '../constants/strings/sync';
 import type {IconName, Tone} from '../constants/theme';
-import {useSyncNow} from '../hooks/sync/useSyncNow';
+import {useSyncNow} from '../hooks/useSyncNow';
 import {type SyncStatus, useSyncStatus} from '../hooks/useSyncStatus';
 import {joinParts} from '../utils/formatText';
 import {IconButton} from './IconButton';

@@ -6,9 +6,9 @@ import {useSession} from '../hooks/useSession';
 import {useIsRestored} from '../hooks/useSyncStatus';
 import {SignedOutScreens} from '../screens/auth/SignedOutScreens';
 import {ProfileSetupScreen} from '../screens/profile/ProfileSetupScreen';
-import {LaunchScreen} from '../screens/sync/LaunchScreen';
-import {OpenFailureScreen} from '../screens/sync/OpenFailureScreen';
-import {RestoreScreen} from '../screens/sync/RestoreScreen';
+import {LaunchScreen} from '../screens/session/LaunchScreen';
+import {OpenFailureScreen} from '../screens/session/OpenFailureScreen';
+import {RestoreScreen} from '../screens/session/RestoreScreen';
 import {MainNavigator} from './MainNavigator';
 
 function AccountScreens(): ReactElement {

@@ -14,7 +14,7 @@ import type {StackScreenProps} from '../../navigation/types';
 import {DeviceContactsSettings} from '../deviceImport/DeviceContactsSettings';
 import {ExportAccountRow} from '../files/ExportAccountRow';
 import {ReminderSettings} from '../notifications/ReminderSettings';
-import {SyncSettings} from '../sync/SyncSettings';
+import {SyncSettings} from '../session/SyncSettings';
 import {AiConsentSettings} from './AiConsentSettings';
 
 export function SettingsScreen({navigation}: StackScreenProps<'Settings'>): ReactElement {
