@@ -39,6 +39,8 @@ async function playScene(page: Page, scene: Scene, options: RunOptions): Promise
   const account = await options.getAccount(scene);
   const driver = createSceneDriver(page, account, options.outputDirectory);
   await resetVariant(page);
+  // Without these, React's development build skips its costly profiling of every render.
+  await page.addInitScript('delete console.createTask; delete console.timeStamp;');
   await page.goto(`${options.previewUrl}/phone.html`, {timeout: START_TIMEOUT_MS});
   await page.waitForFunction(() => Boolean(window.previewPhone));
   if (scene.login !== 'signedOut') {

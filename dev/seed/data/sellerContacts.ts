@@ -83,7 +83,7 @@ const CUSTOMERS: Customer[] = [
     domain: 'meridiancap.example',
     industry: 'Financial services',
     people: [
-      ['Hugo', 'Marchand', 'Managing Director', '+33 6 39 98 01 42'],
+      ['Hugo', 'Marchand', 'Managing Director', '(917) 555-0153'],
       ['Yasmin', 'Farouk', 'Vendor Risk Analyst', '(917) 555-0154'],
       ['Peter', 'Kowalski', 'General Counsel', '(917) 555-0155'],
     ],
