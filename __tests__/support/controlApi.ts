@@ -7,7 +7,10 @@ export async function callControlApi<Result>(
   body?: object,
 ): Promise<Result> {
   const options = body && {method: 'POST', body: JSON.stringify(body)};
-  const response = await fetch(`${getLoopbackUrl(port)}${path}`, options);
+  const response = await fetch(`${getLoopbackUrl(port)}${path}`, {
+    ...options,
+    headers: {connection: 'close'},
+  });
   if (!response.ok) {
     throw new Error(`${path} on port ${port} returned status ${response.status}`);
   }
