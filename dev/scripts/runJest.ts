@@ -2,11 +2,10 @@ import {execFileSync, spawn} from 'node:child_process';
 import {once} from 'node:events';
 import {PROJECT_DIRECTORY} from '../paths';
 import type {AddServer} from './runScript';
-import {startTestBackend} from './startTestBackend';
 
 const JEST_PATH = require.resolve('jest/bin/jest');
 
-function assertTestFilesMatch(jestArgs: string[]): void {
+export function assertTestFilesMatch(jestArgs: string[]): void {
   const testPaths = execFileSync(process.execPath, [JEST_PATH, ...jestArgs, '--listTests'], {
     cwd: PROJECT_DIRECTORY,
     encoding: 'utf8',
@@ -16,15 +15,12 @@ function assertTestFilesMatch(jestArgs: string[]): void {
   }
 }
 
-/** Runs Jest against a new backend and returns its exit code. */
+/** Runs Jest and returns its exit code. */
 export async function runJest(
   addServer: AddServer,
   jestArgs: string[],
   environment: Record<string, string> = {},
 ): Promise<number> {
-  assertTestFilesMatch(jestArgs);
-  await startTestBackend(addServer);
-
   const jest = spawn(process.execPath, [JEST_PATH, ...jestArgs], {
     cwd: PROJECT_DIRECTORY,
     env: {...process.env, ...environment},

@@ -1,4 +1,10 @@
-import {runJest} from './runJest';
+import {assertTestFilesMatch, runJest} from './runJest';
 import {runScript} from './runScript';
+import {startTestBackend} from './startTestBackend';
 
-void runScript(addServer => runJest(addServer, process.argv.slice(2)));
+void runScript(async addServer => {
+  const jestArgs = process.argv.slice(2);
+  assertTestFilesMatch(jestArgs);
+  await startTestBackend(addServer);
+  return runJest(addServer, jestArgs);
+});
