@@ -8,12 +8,11 @@ import {
   getMembersReference,
   getUserReference,
 } from './references';
-import {readAssignedPage, withdrawAssignedPage} from './withdrawal';
+import {advanceDeparture} from './withdrawal';
 
 /**
- * Ends access in both directions with the commit of `transaction`. Assigned documents beyond its
- * one page are hidden by `departingMemberIds` until `finishDeparture` has withdrawn them.
- * A company ends with its last member.
+ * Ends access in both directions with the commit of `transaction`: `departingMemberIds` hides the
+ * member's assigned documents until they are all withdrawn. A company ends with its last member.
  */
 export async function endMembership(
   transaction: Transaction,
@@ -23,24 +22,19 @@ export async function endMembership(
   const companyReference = getCompanyReference(companyId);
   const member = await getMember(transaction, companyId, memberId);
   const isOnlyMember = (await transaction.get(getMembersReference(companyId).limit(2))).size === 1;
-  const assignedPage = await readAssignedPage(transaction, companyId, memberId);
 
   if (isOnlyMember) {
     await unpublishCompanyPlaybooks(transaction, companyId, memberId);
-  } else if (member.role === 'admin') {
-    await transferCompanyPlaybooks(transaction, companyId, memberId);
-  }
-  transaction.delete(getMembersReference(companyId).doc(memberId));
-  setUserMembership(transaction, memberId, {companyId: null, role: null});
-
-  withdrawAssignedPage(transaction, assignedPage);
-  if (!assignedPage.isLast) {
-    transaction.create(getDepartureReference(memberId), {companyId});
+    transaction.delete(companyReference);
+  } else {
+    if (member.role === 'admin') {
+      await transferCompanyPlaybooks(transaction, companyId, memberId);
+    }
     transaction.update(companyReference, {departingMemberIds: FieldValue.arrayUnion(memberId)});
   }
-  if (isOnlyMember) {
-    transaction.delete(companyReference);
-  }
+  transaction.delete(getMembersReference(companyId).doc(memberId));
+  transaction.create(getDepartureReference(memberId), {companyId});
+  setUserMembership(transaction, memberId, {companyId: null, role: null});
 }
 
 /** Takes `userId` out of their company, if any. Throws `lastAdmin` if it would have no admin. */
@@ -51,4 +45,6 @@ export async function removeFromCompany(userId: string): Promise<void> {
       await endMembership(transaction, companyId, userId);
     }
   });
+  // Most departures fit one page, and need not wait for finishDeparture to start.
+  await advanceDeparture(userId);
 }

@@ -4,6 +4,7 @@ import {firestore} from '../common/admin';
 import {authenticateCaller, parseRequest} from '../common/requests';
 import {getAdministeredCompanyId} from './membership';
 import {endMembership} from './removeFromCompany';
+import {advanceDeparture} from './withdrawal';
 
 export const removeMember = onCall(async (request): Promise<void> => {
   const user = await authenticateCaller(request);
@@ -13,4 +14,5 @@ export const removeMember = onCall(async (request): Promise<void> => {
     const companyId = await getAdministeredCompanyId(transaction, user.id);
     await endMembership(transaction, companyId, memberId);
   });
+  await advanceDeparture(memberId);
 });
