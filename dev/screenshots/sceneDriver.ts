@@ -45,6 +45,7 @@ export function createSceneDriver(
       await page.mouse.move(SWIPE.endX, y, {steps: SWIPE.stepCount});
       await page.mouse.up();
     },
+    closeSheet: () => getByRole('button', 'Close').click({position: {x: 5, y: 5}}),
     typeText: (label, text) =>
       getFirstReachable(
         page.getByLabel(label, {exact: true}).and(page.locator('input, textarea')),

@@ -22,6 +22,8 @@ export interface SceneDriver {
   pressText(text: TextMatcher): Promise<void>;
   longPressText(text: TextMatcher): Promise<void>;
   swipeLeft(text: TextMatcher): Promise<void>;
+  /** Taps the scrim above the top sheet. */
+  closeSheet(): Promise<void>;
   typeText(label: TextMatcher, text: string): Promise<void>;
   waitForText(text: TextMatcher): Promise<void>;
   scrollToText(text: TextMatcher): Promise<void>;

@@ -20,6 +20,7 @@ export * from './Logo';
 export * from './OptionSheet';
 export * from './ProgressBar';
 export * from './QueryState';
+export * from './RecordFallbackScreen';
 export * from './Row';
 export * from './Screen';
 export * from './ScrollBody';

@@ -34,3 +34,13 @@ export function requestConfirmation(request: ConfirmationRequest): Promise<boole
 export function confirmDiscard(): Promise<boolean> {
   return requestConfirmation({...commonStrings.discardConfirmation, isDestructive: true});
 }
+
+/** Resolves with true when the user agrees to a deletion. */
+export function confirmDeletion(title: string, message: string): Promise<boolean> {
+  return requestConfirmation({
+    title,
+    message,
+    confirmLabel: commonStrings.delete,
+    isDestructive: true,
+  });
+}

@@ -6,6 +6,7 @@ export const commonStrings = {
   close: 'Close',
   delete: 'Delete',
   dismiss: 'Dismiss',
+  goBack: 'Go back',
   loading: 'Loading',
   optional: 'Optional',
   retry: 'Try again',

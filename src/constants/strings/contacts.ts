@@ -101,7 +101,6 @@ export const contactFormStrings = {
     "Their history, shares, notes, actions and follow-ups go too, and this can't be undone. Your phone's address book isn't changed.",
   missingTitle: 'This contact is no longer available',
   missingMessage: 'It was deleted, or is no longer shared with your company.',
-  goBack: 'Go back',
   tabs: {
     details: 'Details',
     history: 'History',

@@ -25,7 +25,6 @@ export const taskStrings = {
   openContact: 'Open contact',
   reopen: 'Reopen',
   undo: 'Undo',
-  goBack: 'Go back',
   deleteMessage: "Its reminder and its entries in Recents go with it. This can't be undone.",
 };
 

@@ -1,7 +1,6 @@
-import {commonStrings} from '../../constants/strings/common';
 import {historyStrings} from '../../constants/strings/history';
 import {deleteHistoryItems} from '../../services/history/deleteHistoryItems';
-import {requestConfirmation} from '../../store/confirmations';
+import {confirmDeletion} from '../../store/confirmations';
 import {showToast} from '../../store/toasts';
 import {useServiceMutation} from '../useServiceMutation';
 
@@ -10,12 +9,10 @@ export function useHistoryDeletion(onDeleted: () => void): (itemIds: string[]) =
   const deletion = useServiceMutation(deleteHistoryItems);
 
   return async itemIds => {
-    const isConfirmed = await requestConfirmation({
-      title: historyStrings.formatDeleteTitle(itemIds.length),
-      message: historyStrings.deleteMessage,
-      confirmLabel: commonStrings.delete,
-      isDestructive: true,
-    });
+    const isConfirmed = await confirmDeletion(
+      historyStrings.formatDeleteTitle(itemIds.length),
+      historyStrings.deleteMessage,
+    );
     if (isConfirmed) {
       deletion.mutate(itemIds, {
         onSuccess() {

@@ -1,7 +1,6 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {noteFormSchema} from '@pitchfolio/domain';
 import {useController, useForm} from 'react-hook-form';
-import {commonStrings} from '../../constants/strings/common';
 import {noteStrings} from '../../constants/strings/notes';
 import {
   discardNoteDraft,
@@ -10,7 +9,7 @@ import {
   submitNoteDraft,
 } from '../../services/notes/noteDrafts';
 import {deleteRecord} from '../../services/tasks/deleteRecord';
-import {confirmDiscard, requestConfirmation} from '../../store/confirmations';
+import {confirmDeletion, confirmDiscard} from '../../store/confirmations';
 import {showToast} from '../../store/toasts';
 import {useServiceMutation} from '../useServiceMutation';
 
@@ -72,12 +71,7 @@ export function useNoteEditor(draft: NoteDraft, onClose: () => void): NoteEditor
       }
     },
     async deleteNote(noteId) {
-      const isConfirmed = await requestConfirmation({
-        title: noteStrings.deleteTitle,
-        message: noteStrings.deleteMessage,
-        confirmLabel: commonStrings.delete,
-        isDestructive: true,
-      });
+      const isConfirmed = await confirmDeletion(noteStrings.deleteTitle, noteStrings.deleteMessage);
       if (isConfirmed) {
         deletion.mutate(noteId, {onSuccess: () => closeWithToast(noteStrings.deleted)});
       }

@@ -5,14 +5,13 @@ import {
   isAction,
   type Task,
 } from '@pitchfolio/domain';
-import {commonStrings} from '../../constants/strings/common';
 import {actionStrings, followUpStrings, taskStrings} from '../../constants/strings/tasks';
 import type {ServiceContext} from '../../services/context';
 import {cancelAction, completeTask} from '../../services/tasks/closeTask';
 import {deleteRecord} from '../../services/tasks/deleteRecord';
 import {reassignTask} from '../../services/tasks/reassignTask';
 import {reopenTask} from '../../services/tasks/reopenTask';
-import {requestConfirmation} from '../../store/confirmations';
+import {confirmDeletion} from '../../store/confirmations';
 import {showToast} from '../../store/toasts';
 import {useServiceMutation} from '../useServiceMutation';
 
@@ -68,12 +67,7 @@ export function useTaskCommands(task: Task, onEdited?: () => void): TaskCommands
         showToast({tone: 'success', message: formatMessage(getDisplayName(contact))});
       }),
     async deleteTask() {
-      const isConfirmed = await requestConfirmation({
-        title: strings.deleteTitle,
-        message: taskStrings.deleteMessage,
-        confirmLabel: commonStrings.delete,
-        isDestructive: true,
-      });
+      const isConfirmed = await confirmDeletion(strings.deleteTitle, taskStrings.deleteMessage);
       if (isConfirmed) {
         runCommand(async context => {
           await deleteRecord(context, collection, task.id);

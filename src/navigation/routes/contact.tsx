@@ -14,10 +14,6 @@ export type ContactRoutes = {
 export const contactScreens = (
   <Stack.Group>
     <Stack.Screen name="NewContact" component={NewContactScreen} />
-    <Stack.Screen
-      name="ContactDetail"
-      component={ContactDetailScreen}
-      getId={({params}) => params.contactId}
-    />
+    <Stack.Screen name="ContactDetail" component={ContactDetailScreen} />
   </Stack.Group>
 );

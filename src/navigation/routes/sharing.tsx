@@ -5,6 +5,7 @@ import {UnsentSharesScreen} from '../../screens/sharing/UnsentSharesScreen';
 import {Stack} from '../stack';
 
 export type SharingRoutes = {
+  /** Navigate with `{pop: true}`: `getId` otherwise reorders the stack, which freezes native screens. */
   ShareComposer: {contactId: string} & ComposerStart;
   ShareDetail: {shareId: string};
   UnsentShares: undefined;
@@ -12,16 +13,8 @@ export type SharingRoutes = {
 
 export const sharingScreens = (
   <Stack.Group>
-    <Stack.Screen
-      name="ShareComposer"
-      component={ShareComposerScreen}
-      getId={({params}) => params.contactId}
-    />
-    <Stack.Screen
-      name="ShareDetail"
-      component={ShareDetailScreen}
-      getId={({params}) => params.shareId}
-    />
+    <Stack.Screen name="ShareComposer" component={ShareComposerScreen} />
+    <Stack.Screen name="ShareDetail" component={ShareDetailScreen} />
     <Stack.Screen name="UnsentShares" component={UnsentSharesScreen} />
   </Stack.Group>
 );

@@ -10,7 +10,7 @@ import {useContactForm} from '../../hooks/contacts/useContactForm';
 import {useDeleteContact, useSaveContactEdit} from '../../hooks/contacts/useContactMutations';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {useProfile} from '../../hooks/useProfile';
-import {requestConfirmation} from '../../store/confirmations';
+import {confirmDeletion} from '../../store/confirmations';
 import {showToast} from '../../store/toasts';
 import {ContactAssignmentSwitch} from '../company/ContactAssignmentSwitch';
 import {ContactListsField} from '../lists/ContactListsField';
@@ -62,13 +62,11 @@ export function ContactDetail({card, tab, onTabChange}: ContactDetailProps): Rea
     );
   }
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: contactFormStrings.formatDeleteTitle(name),
-      message: contactFormStrings.deleteMessage,
-      confirmLabel: commonStrings.delete,
-      isDestructive: true,
-    });
+  async function deleteContact(): Promise<void> {
+    const isConfirmed = await confirmDeletion(
+      contactFormStrings.formatDeleteTitle(name),
+      contactFormStrings.deleteMessage,
+    );
     if (isConfirmed) {
       deletion.mutate(contact.id);
     }
@@ -91,7 +89,7 @@ export function ContactDetail({card, tab, onTabChange}: ContactDetailProps): Rea
       icon: 'trash-can-outline',
       label: contactFormStrings.deleteContact,
       isDisabled: deletion.isPending,
-      onPress: confirmDeletion,
+      onPress: deleteContact,
     });
   }
 

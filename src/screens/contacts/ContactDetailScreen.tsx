@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {EmptyState, QueryState, Screen, TopBar} from '../../components';
+import {RecordFallbackScreen} from '../../components';
 import {contactFormStrings} from '../../constants/strings/contacts';
 import {useContactCard} from '../../hooks/contacts/useContactCards';
 import type {StackScreenProps} from '../../navigation/types';
@@ -22,19 +22,12 @@ export function ContactDetailScreen({
     );
   }
   return (
-    <Screen topBar={<TopBar title={contactFormStrings.detailTitle} />}>
-      <QueryState
-        query={card}
-        empty={
-          <EmptyState
-            icon="account-off-outline"
-            title={contactFormStrings.missingTitle}
-            message={contactFormStrings.missingMessage}
-            action={{label: contactFormStrings.goBack, onPress: navigation.goBack}}
-          />
-        }>
-        {() => null}
-      </QueryState>
-    </Screen>
+    <RecordFallbackScreen
+      title={contactFormStrings.detailTitle}
+      query={card}
+      missingIcon="account-off-outline"
+      missingTitle={contactFormStrings.missingTitle}
+      missingMessage={contactFormStrings.missingMessage}
+    />
   );
 }

@@ -6,6 +6,7 @@ import {
   ButtonRow,
   FieldFrame,
   FormTextField,
+  RecordFallbackScreen,
   Screen,
   SegmentedControl,
   TopBar,
@@ -22,7 +23,6 @@ import type {StackScreenProps} from '../../navigation/types';
 import {showToast} from '../../store/toasts';
 import {CounterpartField} from './CounterpartField';
 import {DueField} from './DueField';
-import {EditorFallbackScreen} from './EditorFallbackScreen';
 
 const DIRECTION_OPTIONS = (['taken', 'given'] as const).map(value => ({
   value,
@@ -36,7 +36,13 @@ export function ActionEditorScreen({route}: StackScreenProps<'ActionEditor'>): R
   return query.data ? (
     <ActionEditor title={title} data={query.data} />
   ) : (
-    <EditorFallbackScreen title={title} query={query} strings={actionStrings} />
+    <RecordFallbackScreen
+      title={title}
+      query={query}
+      missingIcon="text-box-remove-outline"
+      missingTitle={actionStrings.missingTitle}
+      missingMessage={actionStrings.missingMessage}
+    />
   );
 }
 

@@ -6,6 +6,7 @@ import {
   Button,
   ButtonRow,
   type IconAction,
+  RecordFallbackScreen,
   Screen,
   SelectorStrip,
   TextField,
@@ -21,7 +22,6 @@ import {useScheduledFollowUp} from '../../hooks/tasks/useTasks';
 import {useCurrentMinute} from '../../hooks/useCurrentMinute';
 import type {StackScreenProps} from '../../navigation/types';
 import {formatDateTime} from '../../utils/formatTime';
-import {EditorFallbackScreen} from './EditorFallbackScreen';
 import {FollowUpSheet} from './FollowUpSheet';
 
 export function NoteEditorScreen({route}: StackScreenProps<'NoteEditor'>): ReactElement {
@@ -31,7 +31,13 @@ export function NoteEditorScreen({route}: StackScreenProps<'NoteEditor'>): React
   return draft.data ? (
     <NoteEditor title={title} draft={draft.data} />
   ) : (
-    <EditorFallbackScreen title={title} query={draft} strings={noteStrings} />
+    <RecordFallbackScreen
+      title={title}
+      query={draft}
+      missingIcon="text-box-remove-outline"
+      missingTitle={noteStrings.missingTitle}
+      missingMessage={noteStrings.missingMessage}
+    />
   );
 }
 
