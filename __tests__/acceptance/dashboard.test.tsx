@@ -117,7 +117,7 @@ describe.each([
     await pressButton('Reassign');
     await pressButton(/Ben Cole/);
 
-    expect(await screen.findByText('Moved to Ben Cole.')).toBeOnTheScreen();
+    expect(await screen.findByText('Moved to Ben Cole')).toBeOnTheScreen();
     await expectServerDocument(collection, taskIds[collection], {
       contactId: ben.id,
       originalContactId: ben.id,

@@ -88,7 +88,7 @@ describe('import', () => {
   it('imports and then follows only the chosen contacts', async () => {
     const {adapters} = await openImport(ANA, BEN);
     await pressButton('Choose contacts');
-    await typeText('Search your phone’s contacts', 'reed');
+    await typeText("Search your phone's contacts", 'reed');
     await pressControl('checkbox', /Ana Reed/);
     await pressButton('Import 1 contact');
     await pressButton('Done');

@@ -67,7 +67,7 @@ it('keeps an undone merge apart when the app returns to the foreground', async (
   await pressButton('Import all contacts');
   await pressButton(/Review duplicates/);
   await pressButton(/^Undo merge/);
-  await pressButton('Go to contacts');
+  await pressButton('Go to Contacts');
 
   adapters.deviceContacts.setRecords([records[0], {...records[1], title: 'Director'}]);
   adapters.foreground.setInForeground(false);

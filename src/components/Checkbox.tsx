@@ -30,7 +30,6 @@ export function CheckMark({isChecked, shape = 'square'}: CheckMarkProps): ReactE
 interface CheckboxProps extends CheckMarkProps {
   label: string;
   isLabelHidden?: boolean;
-  isDisabled?: boolean;
   onChange(isChecked: boolean): void;
 }
 
@@ -39,7 +38,6 @@ export function Checkbox({
   isLabelHidden = false,
   isChecked,
   shape,
-  isDisabled,
   onChange,
 }: CheckboxProps): ReactElement {
   return (
@@ -47,7 +45,6 @@ export function Checkbox({
       role="checkbox"
       aria-label={label}
       aria-checked={isChecked}
-      disabled={isDisabled}
       onPress={() => onChange(!isChecked)}
       style={styles.checkbox}>
       <CheckMark isChecked={isChecked} shape={shape} />

@@ -10,7 +10,6 @@ interface ChipProps {
   label: string;
   icon?: IconName;
   isSelected?: boolean;
-  isDisabled?: boolean;
   accessibilityLabel?: string;
   onPress(): void;
 }
@@ -19,7 +18,6 @@ export function Chip({
   label,
   icon,
   isSelected,
-  isDisabled,
   accessibilityLabel = label,
   onPress,
 }: ChipProps): ReactElement {
@@ -29,7 +27,6 @@ export function Chip({
     <Touchable
       aria-label={accessibilityLabel}
       aria-selected={isSelected}
-      disabled={isDisabled}
       onPress={onPress}
       style={styles.target}>
       <View style={[styles.chip, isSelected && styles.selected]}>

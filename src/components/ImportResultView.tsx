@@ -7,9 +7,9 @@ import type {ImportResult} from '../hooks/contactImport/useContactImport';
 import {usePossibleDuplicateCount} from '../hooks/duplicates/usePossibleDuplicateCount';
 import {formatNumber} from '../utils/formatText';
 import {Card} from './Card';
+import {CountTile} from './CountTile';
 import {EmptyState} from './EmptyState';
 import {Row} from './Row';
-import {Text} from './Text';
 
 interface ImportResultViewProps {
   result: ImportResult;
@@ -58,18 +58,7 @@ export function ImportResultView({result, skippedCount}: ImportResultViewProps):
       </View>
       <View style={styles.counts}>
         {counts.map(({label, count}) => (
-          <View
-            key={label}
-            accessible
-            aria-label={importStrings.formatCountLabel(label, count)}
-            style={styles.countCell}>
-            <Card style={styles.countCard}>
-              <Text variant="headline" color="primary" numberOfLines={1} adjustsFontSizeToFit>
-                {formatNumber(count)}
-              </Text>
-              <Text variant="caption">{label}</Text>
-            </Card>
-          </View>
+          <CountTile key={label} label={label} countText={formatNumber(count)} />
         ))}
       </View>
       {result.mergedCount + pairCount > 0 && (
@@ -96,6 +85,4 @@ export function ImportResultView({result, skippedCount}: ImportResultViewProps):
 const styles = StyleSheet.create({
   heading: {marginBottom: -spacing.xl},
   counts: {flexDirection: 'row', gap: spacing.sm},
-  countCell: {flex: 1},
-  countCard: {flexGrow: 1, padding: spacing.md},
 });

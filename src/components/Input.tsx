@@ -1,6 +1,6 @@
 import {useEffect, useState, type ReactElement, type Ref} from 'react';
 import {TextInput, type TextInputProps} from 'react-native';
-import {typography} from '../constants/theme';
+import {MAX_FONT_SCALE, typography} from '../constants/theme';
 import {createThemedStyles, useTheme} from '../hooks/useTheme';
 
 export interface InputProps extends TextInputProps {
@@ -23,6 +23,7 @@ export function Input({value, onChangeText, style, ...props}: InputProps): React
 
   return (
     <TextInput
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.textSecondary}
       {...props}
       value={pendingText ?? value}

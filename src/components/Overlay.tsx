@@ -2,15 +2,14 @@ import {NavigationContext, NavigationRouteContext} from '@react-navigation/nativ
 import {
   useCallback,
   useContext,
-  useEffect,
   useId,
   useLayoutEffect,
-  useRef,
   useSyncExternalStore,
   type ReactNode,
 } from 'react';
-import {BackHandler, Keyboard, Platform, Pressable, StyleSheet} from 'react-native';
+import {Keyboard, Pressable, StyleSheet} from 'react-native';
 import {commonStrings} from '../constants/strings/common';
+import {useAndroidBack} from '../hooks/useAndroidBack';
 import {useTheme} from '../hooks/useTheme';
 import {OverlayContext} from './OverlayHost';
 
@@ -48,13 +47,8 @@ export function Overlay({children, onDismiss}: OverlayProps): null {
   const route = useContext(NavigationRouteContext);
   const isActive = useIsScreenFocused();
   const setLayer = useContext(OverlayContext);
-  const onDismissRef = useRef(onDismiss);
   if (!setLayer) {
     throw new Error('Overlay must be rendered inside an OverlayHost');
-  }
-
-  function handleScrimPress(): void {
-    onDismiss();
   }
 
   useLayoutEffect(() => {
@@ -63,14 +57,13 @@ export function Overlay({children, onDismiss}: OverlayProps): null {
   }, [id, setLayer]);
 
   useLayoutEffect(() => {
-    onDismissRef.current = onDismiss;
     const content = (
       <NavigationContext value={navigation}>
         <NavigationRouteContext value={route}>
           <Pressable
             role="button"
             aria-label={commonStrings.close}
-            onPress={handleScrimPress}
+            onPress={() => onDismiss()}
             style={[StyleSheet.absoluteFill, {backgroundColor: colors.scrim}]}
           />
           {children}
@@ -80,17 +73,7 @@ export function Overlay({children, onDismiss}: OverlayProps): null {
     setLayer(id, {content, isActive});
   });
 
-  // BackHandler calls the newest listener first, so subscribing once keeps the top overlay first.
-  useEffect(() => {
-    if (Platform.OS !== 'android' || !isActive) {
-      return undefined;
-    }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onDismissRef.current();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isActive]);
+  useAndroidBack(isActive, onDismiss);
 
   return null;
 }

@@ -1,6 +1,8 @@
+import {useScrollToTop} from '@react-navigation/native';
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import type {UseInfiniteQueryResult} from '@tanstack/react-query';
 import {useEffect, useRef, type ReactElement} from 'react';
+import {Keyboard} from 'react-native';
 import {spacing} from '../constants/theme';
 import {ErrorState} from './ErrorState';
 import {QueryState} from './QueryState';
@@ -28,6 +30,7 @@ export function PagedList<Item>({
   const listRef = useRef<FlashListRef<Item>>(null);
   const items = query.data ?? [];
 
+  useScrollToTop(listRef);
   useEffect(() => {
     listRef.current?.scrollToTop();
   }, [scrollResetKey]);
@@ -51,6 +54,7 @@ export function PagedList<Item>({
       // The default keeps the first visible row in place, which would hide a row inserted above it.
       maintainVisibleContentPosition={{disabled: true}}
       keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={Keyboard.dismiss}
       contentContainerStyle={CONTENT_STYLE}
       ListHeaderComponent={header}
       ListEmptyComponent={<QueryState query={query}>{() => empty}</QueryState>}

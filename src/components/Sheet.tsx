@@ -87,7 +87,7 @@ function SheetPanel({
     },
     onDeactivate: event => {
       offset.value = withTiming(0, {duration: SLIDE_DURATION_MS});
-      if (event.translationY > DISMISS_DISTANCE) {
+      if (event.translationY > DISMISS_DISTANCE && !event.canceled) {
         scheduleOnRN(onClose);
       }
     },

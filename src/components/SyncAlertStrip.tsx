@@ -3,8 +3,8 @@ import {StyleSheet, View} from 'react-native';
 import {spacing, toneColors} from '../constants/theme';
 import {useSyncStatus} from '../hooks/useSyncStatus';
 import {useTheme} from '../hooks/useTheme';
+import {describeSyncStatus} from './describeSyncStatus';
 import {Icon} from './Icon';
-import {describeSyncStatus} from './SyncSummary';
 import {Text} from './Text';
 
 /** A slim strip that appears while changes cannot reach the server. */

@@ -4,8 +4,9 @@ import {syncStrings} from '../constants/strings/sync';
 import {sizes} from '../constants/theme';
 import {useSyncStatus} from '../hooks/useSyncStatus';
 import {Badge} from './Badge';
+import {describeSyncStatus} from './describeSyncStatus';
 import {Sheet} from './Sheet';
-import {describeSyncStatus, SyncSummary} from './SyncSummary';
+import {SyncSummary} from './SyncSummary';
 import {Touchable} from './Touchable';
 
 /** The sync state and the count of waiting changes. A tap explains them. */

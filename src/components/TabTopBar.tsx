@@ -1,5 +1,6 @@
 import {DrawerActions, useNavigation, useRoute} from '@react-navigation/native';
 import type {ReactElement} from 'react';
+import {Keyboard} from 'react-native';
 import {navigationStrings} from '../constants/strings/navigation';
 import {useUnreadReminderCount} from '../hooks/reminders/useUnreadReminderCount';
 import type {IconAction} from './IconButton';
@@ -21,7 +22,10 @@ export function TabTopBar({title, actions = []}: TabTopBarProps): ReactElement {
   const menuAction: IconAction = {
     icon: 'menu',
     label: navigationStrings.openMenu,
-    onPress: () => navigation.dispatch(DrawerActions.openDrawer()),
+    onPress() {
+      Keyboard.dismiss();
+      navigation.dispatch(DrawerActions.openDrawer());
+    },
   };
   const notificationsAction: IconAction = {
     icon: 'bell-outline',

@@ -39,6 +39,8 @@ export function TextField({
         ]}>
         <Input
           aria-label={inputProps.accessibilityLabel ?? label}
+          // A multiline field grows, and iOS follows its cursor only if the field does not scroll.
+          scrollEnabled={!inputProps.multiline}
           {...inputProps}
           onFocus={event => {
             setIsFocused(true);

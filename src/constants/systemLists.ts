@@ -48,7 +48,7 @@ export const SYSTEM_LISTS: Record<SystemListId, ListDescription> = {
   company: {
     icon: 'office-building-outline',
     name: 'Company',
-    description: 'Shared by you and your colleagues',
+    description: 'Shared by you and your co-workers',
     emptyMessage: 'Contacts that anyone assigns to the company appear here.',
   },
 };

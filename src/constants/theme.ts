@@ -85,6 +85,9 @@ export const fonts = {
   bold: 'Roboto-Bold',
 } as const;
 
+/** Android's largest text size. iOS goes past 3, at which a small screen fits only its bars. */
+export const MAX_FONT_SCALE = 2;
+
 export const typography = {
   display: {fontFamily: fonts.medium, fontSize: 28, lineHeight: 34},
   headline: {fontFamily: fonts.bold, fontSize: 24, lineHeight: 30},

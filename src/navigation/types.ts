@@ -1,5 +1,7 @@
+import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {HistoryFilter} from '../hooks/history/useHistory';
 import type {AccountRoutes} from './routes/account';
 import type {CompanyRoutes} from './routes/company';
 import type {ContactRoutes} from './routes/contact';
@@ -15,7 +17,8 @@ export type TabRoutes = {
   Dashboard: undefined;
   Contacts: undefined;
   Playbooks: undefined;
-  Recents: undefined;
+  /** `filter` replaces the search and filters that the tab was left with. */
+  Recents: {filter: HistoryFilter} | undefined;
   Lists: undefined;
 };
 
@@ -29,6 +32,8 @@ export type StackRoutes = {Tabs: NavigatorScreenParams<TabRoutes> | undefined} &
   PlaybookRoutes &
   SharingRoutes &
   TaskRoutes;
+
+export type TabScreenProps<Name extends keyof TabRoutes> = BottomTabScreenProps<TabRoutes, Name>;
 
 export type StackScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<
   StackRoutes,

@@ -17,14 +17,14 @@ export const contactStrings = {
   showAll: 'Show all contacts',
   noMatchTitle: 'No matching contacts',
   noMatchMessage: 'Try part of a name, company, job title, email address or phone number.',
-  notOwnerError: 'Only the colleague who owns this contact can change it.',
+  notOwnerError: 'Only the co-worker who owns this contact can change it.',
   formatDeviceUpdate: (summary: string): string => `${summary} on your phone`,
   formatFilterLabel: (label: string): string => `Filter by list: ${label}`,
 };
 
 export const pickerStrings = {
   recentSection: 'Recent',
-  notOwn: "A colleague's",
+  notOwn: "A co-worker's",
   otherSection: 'Everyone else',
   emptyMessage: 'Add or import contacts on the Contacts tab, then choose them here.',
   formatIndustrySection: (industry: string): string => `In ${industry}`,
@@ -96,6 +96,7 @@ export const contactFormStrings = {
   name: 'Name',
   reachContact: 'Call, text or email',
   saved: 'Contact saved',
+  openAdded: 'Open',
   deleteContact: 'Delete contact',
   deleteMessage:
     "Their history, shares, notes, actions and follow-ups go too, and this can't be undone. Your phone's address book isn't changed.",

@@ -21,17 +21,16 @@ export const importStrings = {
   mergesMessage: 'See each merge, and undo it if you need to',
   reviewDuplicates: 'Review duplicates',
   formatNotice: (addedCount: number, mergedCount: number): string =>
-    `Import ended: ${formatNumber(addedCount)} added, ${formatNumber(mergedCount)} merged.`,
+    `Import finished: ${formatNumber(addedCount)} added, ${formatNumber(mergedCount)} merged.`,
   formatUnchangedMessage: (contactCount: number): string =>
     `${formatCount(contactCount, 'contact was', 'contacts were')} already up to date.`,
-  formatCountLabel: (label: string, count: number): string => `${label}: ${formatNumber(count)}`,
   formatReviewMessage: (pairCount: number): string =>
     `${formatCount(pairCount, 'possible duplicate')} to check`,
 };
 
 export const deviceImportStrings = {
   title: 'Import from device',
-  introTitle: 'Bring in your phone’s contacts',
+  introTitle: "Bring in your phone's contacts",
   introMessage: 'Pitchfolio needs access to your contacts to turn them into business cards.',
   updatesTitle: 'Always up to date',
   updatesMessage: 'Change a number or job title on your phone, and the card follows.',
@@ -39,10 +38,10 @@ export const deviceImportStrings = {
   duplicatesMessage: 'Two entries for one person are merged, and you can undo that.',
   privacyTitle: 'Yours alone',
   privacyMessage:
-    'They are saved to your account, not your company’s. Your phone’s address book is never changed.',
+    "They are saved to your account, not your company's. Your phone's address book is never changed.",
   importAll: 'Import all contacts',
   chooseContacts: 'Choose contacts',
-  searchPlaceholder: 'Search your phone’s contacts',
+  searchPlaceholder: "Search your phone's contacts",
   alreadyImported: 'Imported',
   clearSelection: 'Clear',
   done: 'Done',
@@ -50,12 +49,12 @@ export const deviceImportStrings = {
   addManually: 'Add a contact by hand',
   deniedTitle: 'Contacts access is off',
   deniedMessage:
-    'To import and update contacts from your phone, allow Contacts for Pitchfolio in your phone’s settings. You can still add them by hand.',
+    "To import and update contacts from your phone, allow Contacts for Pitchfolio in your phone's settings. You can still add them by hand.",
   deniedBanner:
     'Contacts access is off. To import and update from your phone, allow it in settings.',
   limitedBanner: 'Pitchfolio only sees the contacts you picked. You can allow more in settings.',
   emptyTitle: 'No contacts to import',
-  emptyMessage: 'Your phone’s address book has nobody that Pitchfolio can see.',
+  emptyMessage: "Pitchfolio can't see anyone in your phone's address book.",
   noMatchTitle: 'No matching contacts',
   noMatchMessage: 'Try part of a name, company, email address or phone number.',
   selectionTitle: 'On your phone',

@@ -18,7 +18,7 @@ export const matchReasonLabels: Record<Merge['reason'], string> = {
 export const reviewCauseMessages: Record<ReviewCause, string> = {
   colleagues: 'The names differ, so they may be colleagues.',
   manyNames: 'Several people share it, so they may be colleagues.',
-  companyExposure: 'Only one is assigned to your company. Merging shows it the details of both.',
+  companyExposure: 'One of them is private. If you merge, your company sees the details of both.',
   valueLimit: VALUE_LIMIT_MESSAGE,
 };
 
@@ -43,19 +43,19 @@ export const duplicateStrings = {
   mergedEmptyTitle: 'No recent merges',
   mergedEmptyMessage: `Contacts with the same number, email address, or name and company are merged. You can undo that here for ${UNDO_PERIOD_DAYS} days.`,
   seeMerges: 'See recent merges',
-  goToContacts: 'Go to contacts',
+  goToContacts: 'Go to Contacts',
   exposureTitle: 'Show both to your company?',
   exposureMessage:
     'One of these contacts is private. After merging, employees and partners of your company will see the details of both.',
   keepAllTitle: 'Keep all separate?',
-  keptSeparate: 'Kept separate. They won’t be suggested again.',
+  keptSeparate: "Kept separate. They won't be suggested again.",
   mergeUndone: 'Merge undone. These contacts will stay separate.',
   valueLimitError: VALUE_LIMIT_MESSAGE,
   pairChangedError: 'These contacts have changed and no longer match.',
   alreadyUndoneError: 'This merge has already been undone.',
   undoExpiredError: `A merge can only be undone for ${UNDO_PERIOD_DAYS} days.`,
   formatKeepAllMessage: (pairCount: number): string =>
-    `These ${formatNumber(pairCount)} pairs stay as separate contacts and won’t be suggested again.`,
+    `These ${formatNumber(pairCount)} pairs stay as separate contacts and won't be suggested again.`,
   formatDaysLeft: (dayCount: number): string => `${formatCount(dayCount, 'day')} left`,
   formatMoreValues: (valueCount: number): string => `and ${valueCount} more`,
   formatPairAction: (action: string, firstName: string, secondName: string): string =>

@@ -6,15 +6,15 @@ export const listStrings = {
   allContacts: 'All contacts',
   systemLists: 'Automatic lists',
   ownLists: 'My lists',
-  companyLists: 'From colleagues',
+  companyLists: 'From co-workers',
   companyBadge: 'Company',
   filterTitle: 'Show contacts from',
 
   noListsTitle: 'Group contacts your way',
-  noListsMessage: 'Make a list for a territory, an event or this quarter’s deals.',
+  noListsMessage: "Make a list for a territory, an event or this quarter's deals.",
   noMembersTitle: 'Nobody in this list',
   noOwnMembersMessage: 'Add the contacts that belong in this list.',
-  noSharedMembersMessage: 'Contacts appear here when the list’s owner adds them.',
+  noSharedMembersMessage: "Contacts appear here when the list's owner adds them.",
   missingTitle: 'This list is no longer available',
   missingMessage: 'It was deleted, or its owner stopped sharing it.',
 
@@ -45,7 +45,7 @@ export const listStrings = {
   shareMessage:
     'This list is assigned to your company, so employees and partners will see everyone in it. Your notes and history stay private.',
   shareConfirmLabel: 'Add and share',
-  ownContactsOnly: 'A list can hold only your own contacts, not those that colleagues share.',
+  ownContactsOnly: 'A list can hold only your own contacts, not those that co-workers share.',
   memberLimit: `A list can hold up to ${formatNumber(MAX_LIST_MEMBER_COUNT)} contacts.`,
   formatOwner: (name: string): string => `Shared by ${name}`,
 };

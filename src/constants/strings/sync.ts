@@ -13,10 +13,10 @@ export const syncStrings = {
   },
   stateDescriptions: {
     synced: 'Everything on this phone is backed up to your account.',
-    syncing: 'Exchanging changes with your account.',
+    syncing: 'Backing up your changes and checking for new ones.',
     offline: "Keep working. Changes are saved on this phone and sync when you're back online.",
     signInRequired: 'Sign in again to sync. Your changes are saved on this phone.',
-    failed: 'Something went wrong, and we will keep trying. Your changes are saved on this phone.',
+    failed: "We couldn't sync, and we'll keep trying. Your changes are saved on this phone.",
   },
   notSynced: 'Not synced',
   formatWaitingCount: (count: number): string => `${formatNumber(count)} waiting`,

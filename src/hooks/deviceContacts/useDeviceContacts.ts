@@ -19,6 +19,7 @@ import {
 import {startDeviceContactUpdates} from '../../services/deviceContacts/startDeviceContactUpdates';
 import {type ContactImport, useContactImport} from '../contactImport/useContactImport';
 import {useDatabaseQuery} from '../useDatabaseQuery';
+import {useRefetchOnForeground} from '../useRefetchOnForeground';
 import {useServiceContext} from '../useServiceContext';
 import {useServiceMutation} from '../useServiceMutation';
 
@@ -46,17 +47,12 @@ export function useDeviceContactsStatus(): DeviceContactsStatus | undefined {
 
 /** Reads the address book on mount, and on each return to the app, which can bring more access. */
 export function useDeviceContactOptions(): UseQueryResult<DeviceContactOption[]> {
-  const {foreground} = useServiceContext().adapters;
   const query = useDatabaseQuery({
     key: ['deviceContactOptions', useId()],
     tables: [],
     read: listDeviceContactOptions,
   });
-  const {refetch} = query;
-  useEffect(
-    () => foreground.subscribe(isInForeground => isInForeground && refetch()),
-    [foreground, refetch],
-  );
+  useRefetchOnForeground(query);
   return query;
 }
 

@@ -20,6 +20,11 @@ export function useHistoryPages(filter: HistoryFilter): UseInfiniteQueryResult<H
   });
 }
 
+/** Shares the query of the list that shows `filter`. */
+export function useHasHistory(filter: HistoryFilter): boolean {
+  return Boolean(useHistoryPages(filter).data?.length);
+}
+
 /** The `limit` newest entries of one contact or, without `contactId`, of all contacts. */
 export function useLatestHistory(
   limit: number,

@@ -1,7 +1,7 @@
 import {useQuery} from '@tanstack/react-query';
-import {useEffect} from 'react';
 import type {NotificationPermission} from '../../platform';
 import {useAdapters} from '../useEnvironment';
+import {useRefetchOnForeground} from '../useRefetchOnForeground';
 import {useServiceMutation} from '../useServiceMutation';
 
 interface NotificationPermissionState {
@@ -15,7 +15,7 @@ interface NotificationPermissionState {
 }
 
 export function useNotificationPermission(): NotificationPermissionState {
-  const {foreground, handOff, notifications} = useAdapters();
+  const {handOff, notifications} = useAdapters();
   const {data, refetch} = useQuery({
     queryKey: ['notificationPermission'],
     queryFn: async () => ({
@@ -31,7 +31,7 @@ export function useNotificationPermission(): NotificationPermissionState {
   });
   const alarmSettings = useServiceMutation(() => notifications.openExactAlarmSettings());
 
-  useEffect(() => foreground.subscribe(() => refetch()), [foreground, refetch]);
+  useRefetchOnForeground({refetch});
 
   return {
     permission: data?.permission,

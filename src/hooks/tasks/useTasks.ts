@@ -1,6 +1,5 @@
-import {type FollowUp, getDisplayName, type TaskCollection} from '@pitchfolio/domain';
+import {type FollowUp, type TaskCollection} from '@pitchfolio/domain';
 import type {UseInfiniteQueryResult} from '@tanstack/react-query';
-import {findSurvivingContact} from '../../database/repositories/contacts';
 import {findScheduledFollowUp} from '../../database/repositories/followUps';
 import {
   type ContactTaskCursor,
@@ -46,13 +45,4 @@ export function useScheduledFollowUp(contactId: string): FollowUp | null {
     read: context => findScheduledFollowUp(context.database, contactId),
   });
   return query.data ?? null;
-}
-
-export function useContactName(contactId: string): string | undefined {
-  const {data: contact} = useDatabaseQuery({
-    key: ['taskContact', contactId],
-    tables: ['contacts'],
-    read: context => findSurvivingContact(context.database, contactId),
-  });
-  return contact ? getDisplayName(contact) : undefined;
 }

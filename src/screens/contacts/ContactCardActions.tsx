@@ -6,9 +6,10 @@ import {
 } from '@pitchfolio/domain';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import {Icon, Text, type IconAction} from '../../components';
+import {Icon, type IconAction} from '../../components';
+import {SharePill} from '../../components/SharePill';
 import {cardStrings} from '../../constants/strings/contacts';
-import {radius, sizes, spacing} from '../../constants/theme';
+import {sizes, spacing} from '../../constants/theme';
 import type {ContactActions} from '../../hooks/contacts/useContactActions';
 import {createThemedStyles} from '../../hooks/useTheme';
 import {CardTouchable} from './CardTouchable';
@@ -70,12 +71,7 @@ export function ContactCardActions({
         accessibilityLabel={cardStrings.formatShareLabel(name)}
         onPress={() => actions.openComposer(contact.id)}
         style={styles.target}>
-        <View style={styles.share}>
-          <Icon name="send-outline" size={18} />
-          <Text variant="compactStrong" color="primary">
-            {cardStrings.share}
-          </Text>
-        </View>
+        <SharePill />
       </CardTouchable>
     </View>
   );
@@ -103,14 +99,5 @@ const useStyles = createThemedStyles(colors => ({
     minHeight: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
-  },
-  share: {
-    minHeight: 34,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    paddingHorizontal: spacing.md,
-    borderRadius: radius.card,
-    backgroundColor: colors.tint,
   },
 }));

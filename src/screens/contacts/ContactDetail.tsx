@@ -124,6 +124,7 @@ export function ContactDetail({card, tab, onTabChange}: ContactDetailProps): Rea
         <ContactMoreSheet
           card={card}
           actions={actions}
+          isContactPage
           onOpenDetail={() => onTabChange('details')}
           onClose={() => setIsMoreVisible(false)}
         />

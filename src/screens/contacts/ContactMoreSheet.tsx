@@ -19,6 +19,8 @@ import {EmailBadge} from './EmailBadge';
 interface ContactMoreSheetProps {
   card: ContactCardData;
   actions: ContactActions;
+  /** True on Contact detail, which needs no button to open itself. */
+  isContactPage?: boolean;
   onOpenDetail(): void;
   onClose(): void;
 }
@@ -33,6 +35,7 @@ interface RowHandlers {
 export function ContactMoreSheet({
   card,
   actions,
+  isContactPage = false,
   onOpenDetail,
   onClose,
 }: ContactMoreSheetProps): ReactElement {
@@ -63,12 +66,14 @@ export function ContactMoreSheet({
         contact.isOptedOut && cardStrings.doNotContact,
       )}
       footer={
-        <Button
-          variant="tonal"
-          icon="card-account-details-outline"
-          label={cardStrings.openDetails}
-          onPress={handleOpenDetail}
-        />
+        !isContactPage && (
+          <Button
+            variant="tonal"
+            icon="card-account-details-outline"
+            label={cardStrings.openDetails}
+            onPress={handleOpenDetail}
+          />
+        )
       }
       onClose={onClose}>
       <SectionTitle icon="phone-outline" title={cardStrings.phones} />

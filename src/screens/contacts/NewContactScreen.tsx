@@ -22,6 +22,10 @@ export function NewContactScreen({navigation}: StackScreenProps<'NewContact'>): 
           showToast({
             tone: 'success',
             message: contactFormStrings.formatAdded(getDisplayName(contact)),
+            action: {
+              label: contactFormStrings.openAdded,
+              onPress: () => navigation.navigate('ContactDetail', {contactId: contact.id}),
+            },
           });
           disableGuard();
           navigation.goBack();

@@ -16,7 +16,7 @@ export function ActivitySection({entries}: {entries: HistoryEntry[]}): ReactElem
   const recentsLink = {
     label: dashboardStrings.recents,
     accessibilityLabel: dashboardStrings.recentsLabel,
-    onPress: () => navigation.navigate('Tabs', {screen: 'Recents'}),
+    onPress: () => navigation.navigate('Tabs', {screen: 'Recents', params: {filter: {}}}),
   };
 
   return (

@@ -25,7 +25,9 @@ export function CountTiles({counts}: Pick<Dashboard, 'counts'>): ReactElement {
       <CountTile
         label={dashboardStrings.sharedThisWeek}
         countText={formatCappedCount(counts.sharedThisWeek, MAX_EXACT_COUNT)}
-        onPress={() => navigation.navigate('Tabs', {screen: 'Recents'})}
+        onPress={() =>
+          navigation.navigate('Tabs', {screen: 'Recents', params: {filter: {type: 'share'}}})
+        }
       />
     </View>
   );

@@ -1,7 +1,7 @@
 import {getSearchTerms} from '@pitchfolio/domain';
 import {FlashList} from '@shopify/flash-list';
 import {type ReactElement, useDeferredValue, useMemo, useState} from 'react';
-import {StyleSheet} from 'react-native';
+import {Keyboard, StyleSheet} from 'react-native';
 import {
   Avatar,
   Badge,
@@ -97,6 +97,7 @@ export function DeviceContactPicker({onImport}: DeviceContactPickerProps): React
         keyExtractor={option => option.recordId}
         renderItem={({item}) => renderOption(item)}
         keyboardShouldPersistTaps="handled"
+        onScrollBeginDrag={Keyboard.dismiss}
         ListHeaderComponent={
           <>
             <DeviceContactsBanner style={styles.banner} />

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {Button, EmptyState} from '../../components';
 import {historyStrings} from '../../constants/strings/history';
 import {spacing} from '../../constants/theme';
+import {useHasHistory} from '../../hooks/history/useHistory';
 import {useHistorySelection} from '../../hooks/history/useHistorySelection';
 import {LogInteractionSheet} from '../tasks/LogInteractionSheet';
 import {HistoryList} from './HistoryList';
@@ -10,6 +11,7 @@ import {SelectionButtons} from './SelectionButtons';
 
 export function ContactHistoryTab({contactId}: {contactId: string}): ReactElement {
   const selection = useHistorySelection();
+  const hasItems = useHasHistory({contactId});
   const [isLogSheetVisible, setIsLogSheetVisible] = useState(false);
 
   return (
@@ -31,7 +33,8 @@ export function ContactHistoryTab({contactId}: {contactId: string}): ReactElemen
               variant="tonal"
               isCompact
               label={historyStrings.select}
-              onPress={selection.start}
+              isDisabled={!hasItems}
+              onPress={selection.startSelection}
             />
           </View>
         )}
@@ -48,11 +51,9 @@ export function ContactHistoryTab({contactId}: {contactId: string}): ReactElemen
           />
         }
       />
-      <LogInteractionSheet
-        isVisible={isLogSheetVisible}
-        contactId={contactId}
-        onClose={() => setIsLogSheetVisible(false)}
-      />
+      {isLogSheetVisible && (
+        <LogInteractionSheet contactId={contactId} onClose={() => setIsLogSheetVisible(false)} />
+      )}
     </>
   );
 }

@@ -1,54 +1,19 @@
-import {type Contact, getDisplayName, type HistoryType} from '@pitchfolio/domain';
-import {useNavigation} from '@react-navigation/native';
-import {type ReactElement, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {
-  ActionSheet,
-  EmptyState,
-  OptionSheet,
-  Screen,
-  SearchStrip,
-  SelectorStrip,
-  type SheetOption,
-  TabTopBar,
-  TopBar,
-} from '../../components';
-import {ContactPickerSheet} from '../../components/ContactPickerSheet';
-import {HISTORY_TYPES} from '../../constants/historyTypes';
+import type {ReactElement} from 'react';
+import {EmptyState, Screen, TabTopBar, TopBar} from '../../components';
 import {historyStrings} from '../../constants/strings/history';
+import {useHasHistory} from '../../hooks/history/useHistory';
 import {useHistorySelection} from '../../hooks/history/useHistorySelection';
+import {useRecentsFilter} from '../../hooks/history/useRecentsFilter';
+import type {TabScreenProps} from '../../navigation/types';
 import {HistoryList} from './HistoryList';
+import {RecentsFilterStrips} from './RecentsFilterStrips';
 import {SelectionButtons} from './SelectionButtons';
 
-const TYPE_OPTIONS: SheetOption<HistoryType | null>[] = [
-  {value: null, label: historyStrings.allTypes, icon: 'history'},
-  ...Object.entries(HISTORY_TYPES).map(([type, {icon, pluralLabel}]) => ({
-    value: type as HistoryType,
-    label: pluralLabel,
-    icon,
-  })),
-];
-
-export function RecentsScreen(): ReactElement {
-  const navigation = useNavigation();
+export function RecentsScreen({navigation, route}: TabScreenProps<'Recents'>): ReactElement {
+  const [filter, setFilter] = useRecentsFilter(route.params?.filter);
+  const hasItems = useHasHistory(filter);
   const selection = useHistorySelection();
-  const [searchQuery, setSearchQuery] = useState('');
-  const [type, setType] = useState<HistoryType | null>(null);
-  const [contact, setContact] = useState<Contact | null>(null);
-  const [visibleSheet, setVisibleSheet] = useState<'type' | 'contactOptions' | 'contact' | null>(
-    null,
-  );
   const {selectedIds} = selection;
-
-  function closeSheet(): void {
-    setVisibleSheet(null);
-  }
-
-  function clearFilters(): void {
-    setSearchQuery('');
-    setType(null);
-    setContact(null);
-  }
 
   const topBar = selectedIds ? (
     <TopBar
@@ -56,7 +21,7 @@ export function RecentsScreen(): ReactElement {
       leadingAction={{
         icon: 'close',
         label: historyStrings.cancelSelection,
-        onPress: selection.cancel,
+        onPress: selection.cancelSelection,
       }}
     />
   ) : (
@@ -66,105 +31,39 @@ export function RecentsScreen(): ReactElement {
         {
           icon: 'checkbox-multiple-outline',
           label: historyStrings.selectItems,
-          onPress: selection.start,
+          isDisabled: !hasItems,
+          onPress: selection.startSelection,
         },
       ]}
     />
   );
 
-  const strips = (
-    <>
-      <SearchStrip
-        value={searchQuery}
-        placeholder={historyStrings.searchPlaceholder}
-        onChangeText={setSearchQuery}
-      />
-      <View style={styles.filters}>
-        <View style={styles.filter}>
-          <SelectorStrip
-            icon="filter-variant"
-            label={type ? HISTORY_TYPES[type].pluralLabel : historyStrings.allTypes}
-            onPress={() => setVisibleSheet('type')}
-          />
-        </View>
-        <View style={styles.filter}>
-          <SelectorStrip
-            icon="account-outline"
-            label={contact ? getDisplayName(contact) : historyStrings.allContacts}
-            onPress={() => setVisibleSheet(contact ? 'contactOptions' : 'contact')}
-          />
-        </View>
-      </View>
-    </>
+  const empty = Object.values(filter).some(Boolean) ? (
+    <EmptyState
+      icon="magnify"
+      title={historyStrings.noMatchTitle}
+      message={historyStrings.noMatchMessage}
+      secondaryAction={{label: historyStrings.clearFilters, onPress: () => setFilter({})}}
+    />
+  ) : (
+    <EmptyState
+      icon="history"
+      title={historyStrings.emptyTitle}
+      message={historyStrings.emptyMessage}
+      action={{
+        label: historyStrings.openContacts,
+        onPress: () => navigation.navigate('Contacts'),
+      }}
+    />
   );
-
-  const empty =
-    searchQuery || type || contact ? (
-      <EmptyState
-        icon="magnify"
-        title={historyStrings.noMatchTitle}
-        message={historyStrings.noMatchMessage}
-        secondaryAction={{label: historyStrings.clearFilters, onPress: clearFilters}}
-      />
-    ) : (
-      <EmptyState
-        icon="history"
-        title={historyStrings.emptyTitle}
-        message={historyStrings.emptyMessage}
-        action={{
-          label: historyStrings.openContacts,
-          onPress: () => navigation.navigate('Tabs', {screen: 'Contacts'}),
-        }}
-      />
-    );
 
   return (
     <Screen
       topBar={topBar}
-      strips={strips}
+      strips={<RecentsFilterStrips filter={filter} onChange={setFilter} />}
       footer={selectedIds && <SelectionButtons selection={selection} />}
       isScrollable={false}>
-      <HistoryList
-        filter={{searchQuery, type: type ?? undefined, contactId: contact?.id}}
-        selection={selection}
-        empty={empty}
-      />
-      <OptionSheet<HistoryType | null>
-        isVisible={visibleSheet === 'type'}
-        title={historyStrings.typeFilterTitle}
-        options={TYPE_OPTIONS}
-        value={type}
-        onSelect={setType}
-        onClose={closeSheet}
-      />
-      <ActionSheet
-        isVisible={visibleSheet === 'contactOptions'}
-        title={historyStrings.contactFilterTitle}
-        actions={[
-          {
-            icon: 'account-multiple-outline',
-            label: historyStrings.allContacts,
-            onPress: () => setContact(null),
-          },
-          {
-            icon: 'account-search-outline',
-            label: historyStrings.anotherContact,
-            onPress: () => setVisibleSheet('contact'),
-          },
-        ]}
-        onClose={closeSheet}
-      />
-      <ContactPickerSheet
-        isVisible={visibleSheet === 'contact'}
-        title={historyStrings.contactFilterTitle}
-        onSelect={setContact}
-        onClose={closeSheet}
-      />
+      <HistoryList filter={filter} selection={selection} empty={empty} />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  filters: {flexDirection: 'row'},
-  filter: {flex: 1},
-});

@@ -17,7 +17,7 @@ export function SelectionButtons({selection, isCompact}: SelectionButtonsProps):
         variant="tonal"
         isCompact={isCompact}
         label={commonStrings.cancel}
-        onPress={selection.cancel}
+        onPress={selection.cancelSelection}
       />
       <Button
         variant="danger"

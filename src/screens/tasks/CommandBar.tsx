@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {IconTile, type SheetAction, Text, Touchable} from '../../components';
-import {spacing} from '../../constants/theme';
+import {MAX_FONT_SCALE, spacing} from '../../constants/theme';
 
 const MIN_COMMAND_WIDTH = 56;
 
@@ -12,7 +12,7 @@ interface CommandBarProps {
 
 /** A row of captioned icon buttons, which wraps when large text needs more room. */
 export function CommandBar({commands, isDisabled}: CommandBarProps): ReactElement {
-  const flexBasis = MIN_COMMAND_WIDTH * useWindowDimensions().fontScale;
+  const flexBasis = MIN_COMMAND_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   return (
     <View style={styles.bar}>
       {commands.map(({icon, label, isDestructive, onPress}) => (

@@ -6,7 +6,7 @@ import {Chip, ChipRow, SelectField} from '../../components';
 import {ContactPickerSheet} from '../../components/ContactPickerSheet';
 import {actionStrings} from '../../constants/strings/tasks';
 import {useCompany} from '../../hooks/company/useCompany';
-import {useContactName} from '../../hooks/tasks/useTasks';
+import {useContactName} from '../../hooks/contacts/useSurvivingContact';
 import {CoWorkerPickerSheet} from '../company/CoWorkerPickerSheet';
 
 interface CounterpartFieldProps {

@@ -1,7 +1,7 @@
 import {INTERACTION_TYPES} from '@pitchfolio/domain';
+import {endOfDay} from 'date-fns/endOfDay';
 import type {ReactElement} from 'react';
 import {useController} from 'react-hook-form';
-import {endOfDay} from 'date-fns/endOfDay';
 import {Button, FormTextField, SegmentedControl, Sheet} from '../../components';
 import {commonStrings} from '../../constants/strings/common';
 import {callLogStrings} from '../../constants/strings/notes';
@@ -14,20 +14,13 @@ const TYPE_OPTIONS = INTERACTION_TYPES.map(value => ({
   label: callLogStrings.types[value],
 }));
 
-interface InteractionFormSheetProps {
+interface LogInteractionSheetProps {
   contactId: string;
   onClose(): void;
 }
 
-/** Logs an incoming call or a reply by hand. The form starts empty each time it is shown. */
-export function LogInteractionSheet({
-  isVisible,
-  ...props
-}: InteractionFormSheetProps & {isVisible: boolean}): ReactElement | null {
-  return isVisible ? <InteractionFormSheet {...props} /> : null;
-}
-
-function InteractionFormSheet({contactId, onClose}: InteractionFormSheetProps): ReactElement {
+/** Logs an incoming call or a reply by hand. Visible while mounted. */
+export function LogInteractionSheet({contactId, onClose}: LogInteractionSheetProps): ReactElement {
   const {control, isDirty, isSaving, submitForm} = useInteractionForm(contactId, onClose);
   const {field: typeField} = useController({control, name: 'type'});
   const {field: timeField, fieldState: timeState} = useController({control, name: 'at'});

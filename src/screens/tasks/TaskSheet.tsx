@@ -1,29 +1,23 @@
 import {isAction, isOpenTask} from '@pitchfolio/domain';
 import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, useState} from 'react';
-import {Button, ButtonRow, Sheet, type SheetAction, Text} from '../../components';
+import {Button, Sheet, type SheetAction} from '../../components';
 import {ContactPickerSheet} from '../../components/ContactPickerSheet';
 import {commonStrings} from '../../constants/strings/common';
-import {actionStrings, followUpStrings, taskStrings} from '../../constants/strings/tasks';
+import {actionStrings, taskStrings} from '../../constants/strings/tasks';
 import {useTaskCommands} from '../../hooks/tasks/useTaskCommands';
 import {useRescheduleForm} from '../../hooks/tasks/useTaskForms';
 import type {TaskEntry} from '../../hooks/tasks/useTasks';
-import {useCurrentMinute} from '../../hooks/useCurrentMinute';
-import {formatDateTime} from '../../utils/formatTime';
+import {ClosedTaskSheet} from './ClosedTaskSheet';
 import {CommandBar} from './CommandBar';
 import {DueField} from './DueField';
 import {FollowUpNoteField} from './FollowUpNoteField';
+import {getTaskHeading} from './getTaskHeading';
 
 interface TaskSheetProps {
   entry: TaskEntry;
   isContactPage?: boolean;
   onClose(): void;
-}
-
-function getHeading({task, contactName, contactOrg}: TaskEntry): {title: string; subtitle: string} {
-  return isAction(task)
-    ? {title: task.title, subtitle: actionStrings.formatDirection(task, contactName)}
-    : {title: followUpStrings.formatTitle(contactName), subtitle: contactOrg ?? ''};
 }
 
 /** The edit sheet of an action or follow-up. Visible while mounted. */
@@ -81,7 +75,7 @@ function OpenTaskSheet({entry, isContactPage = false, onClose}: TaskSheetProps):
     <>
       <Sheet
         isVisible
-        {...getHeading(entry)}
+        {...getTaskHeading(entry)}
         isDirty={isDirty}
         onClose={onClose}
         footer={
@@ -103,33 +97,5 @@ function OpenTaskSheet({entry, isContactPage = false, onClose}: TaskSheetProps):
         onClose={() => setIsPickerVisible(false)}
       />
     </>
-  );
-}
-
-function ClosedTaskSheet({entry, onClose}: TaskSheetProps): ReactElement {
-  const {task} = entry;
-  const {deleteTask, reopenTask} = useTaskCommands(task, onClose);
-  const now = useCurrentMinute();
-  return (
-    <Sheet
-      isVisible
-      {...getHeading(entry)}
-      onClose={onClose}
-      footer={
-        <ButtonRow>
-          <Button
-            variant="danger"
-            icon="trash-can-outline"
-            label={commonStrings.delete}
-            onPress={deleteTask}
-          />
-          <Button variant="tonal" icon="restore" label={taskStrings.reopen} onPress={reopenTask} />
-        </ButtonRow>
-      }>
-      {!isAction(task) && task.note ? <Text selectable>{task.note}</Text> : null}
-      <Text variant="secondary">
-        {taskStrings.formatPastDueTime(formatDateTime(task.dueAt, now))}
-      </Text>
-    </Sheet>
   );
 }
