@@ -4,7 +4,7 @@ import {PROJECT_DIRECTORY} from '../paths';
 import type {RunningServer} from './jsonServer';
 import {startProcessServer} from './processServer';
 
-const BUILD_SCRIPT_PATH = path.join(PROJECT_DIRECTORY, 'functions', 'build.mjs');
+const BUILD_SCRIPT_PATH = path.join(PROJECT_DIRECTORY, 'functions', 'build.js');
 
 export function buildFunctions(): void {
   execFileSync(process.execPath, [BUILD_SCRIPT_PATH], {stdio: 'pipe'});
