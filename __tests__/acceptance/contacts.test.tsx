@@ -1,6 +1,7 @@
 import {act, fireEvent, screen, waitFor, within} from '@testing-library/react-native';
 import {State} from 'react-native-gesture-handler';
 import {fireGestureHandler, getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
+import {getSurvivingContact} from '../../src/database/repositories/contacts';
 import * as cardFrontModule from '../../src/screens/contacts/ContactCardFront';
 import {updateContact} from '../../src/services/contacts/updateContact';
 import type {ServiceContext} from '../../src/services/context';
@@ -8,6 +9,7 @@ import {logInteraction} from '../../src/services/history/logInteraction';
 import {createId} from '../../src/utils/ids';
 import {openTab, pressButton, pressControl, renderApp, typeText} from '../support/renderApp';
 import {readServerDocument, readServerDocuments, writeServerDocument} from '../support/server';
+import {queueTestEmail} from '../support/shares';
 import {createTestClient, syncClients} from '../support/testClient';
 import {buildTestEmail, buildTestPhone, insertTestContact} from '../support/testContext';
 
@@ -57,6 +59,17 @@ it('adds a contact and flags its invalid number', async () => {
   await pressButton('More for Ben');
   expect(await screen.findByText('Home')).toBeOnTheScreen();
   expect(screen.getByText('Not a valid number')).toBeOnTheScreen();
+});
+
+it('opens an added contact from its toast', async () => {
+  await renderApp();
+  await pressButton('Add a contact');
+  await typeText('First name', 'Ben');
+  await pressButton('Save');
+
+  await pressButton('Open');
+
+  expect(await screen.findByRole('heading', {name: 'Ben'})).toBeOnTheScreen();
 });
 
 it('flips a card to the five newest of seven history items (check 2)', async () => {
@@ -247,6 +260,25 @@ it('keeps unsaved changes across tabs and a cancelled Back', async () => {
   await openTab('Details');
 
   expect(await screen.findByLabelText('Phone 2')).toHaveDisplayValue('212 555 0147');
+});
+
+// Moving a route within the stack, as `getId` does, leaves native screens unresponsive.
+it('keeps the order of the stack when an open contact is opened again', async () => {
+  await renderContacts(async (client, contactId) =>
+    queueTestEmail(client, await getSurvivingContact(client, contactId)),
+  );
+  await openContactDetail();
+  await openTab('History');
+  await pressButton(/Pitch deck/);
+  await pressButton('Open message');
+  await pressButton(/^Ana Reed/);
+  await screen.findByLabelText('First name');
+
+  await pressButton('Back');
+  await screen.findByText('Hi Ana, here is our deck.');
+  await pressButton('Back');
+
+  expect(await screen.findByRole('tab', {name: 'History', selected: true})).toBeOnTheScreen();
 });
 
 it('deletes a contact and its history after confirmation', async () => {

@@ -73,10 +73,15 @@ async function editAddressBook(adapters: FakeAdapters, ...records: DeviceContact
 }
 
 describe('import', () => {
-  it('explains itself before asking for access, and reports its counts', async () => {
-    const {adapters} = await openImport(ANA, SECOND_ANA, BEN);
+  it('explains itself before asking for access', async () => {
+    const {adapters} = await openImport(ANA);
+
     await screen.findByText(/Pitchfolio needs access to your contacts/);
     expect(await adapters.deviceContacts.getPermission()).toBe('undetermined');
+  });
+
+  it('reports the added, merged and updated counts', async () => {
+    await openImport(ANA, SECOND_ANA, BEN);
 
     await pressButton('Import all contacts');
 
@@ -207,11 +212,18 @@ describe('permission', () => {
     expect(await screen.findByLabelText('First name')).toBeOnTheScreen();
   });
 
-  it('explains limited and revoked access, and keeps the contacts', async () => {
+  it('keeps the contacts that limited access hides', async () => {
     const {adapters} = await importAll(ANA);
+
     adapters.deviceContacts.setPermission('limited');
     await editAddressBook(adapters);
+
     await screen.findByText(/only sees the contacts you picked/);
+    expect(screen.getByText('Ana Reed')).toBeOnTheScreen();
+  });
+
+  it('offers the system settings once access is revoked', async () => {
+    const {adapters} = await importAll(ANA);
 
     adapters.deviceContacts.setPermission('denied');
     returnToApp(adapters);
@@ -220,6 +232,5 @@ describe('permission', () => {
 
     await waitUntil(() => adapters.handOff.getHandOffs().length);
     expect(adapters.handOff.getHandOffs()).toEqual([{type: 'settings'}]);
-    expect(screen.getByText('Ana Reed')).toBeOnTheScreen();
   });
 });

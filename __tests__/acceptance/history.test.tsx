@@ -1,18 +1,21 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {addDays, subDays} from 'date-fns';
+import {BackHandler, Platform} from 'react-native';
 import {scheduleFollowUp} from '../../src/services/followUps/scheduleFollowUp';
 import {logInteraction} from '../../src/services/history/logInteraction';
 import {createNote} from '../../src/services/notes/createNote';
 import {openTab, pressButton, pressControl, renderApp, typeText} from '../support/renderApp';
-import {insertTestContact} from '../support/testContext';
+import {createTestClient} from '../support/testClient';
+import {buildTestEmail, insertTestContact} from '../support/testContext';
 
 const SUMMARY_PATTERN = /^(Called mobile|Texted mobile|Site visit)$/;
+const BEN = {firstName: 'Ben', lastName: 'Cole', emails: [buildTestEmail('ben@fern.example')]};
 
 function renderAppWithHistory() {
   return renderApp({
     async prepare(client) {
       const ana = await insertTestContact(client);
-      const ben = await insertTestContact(client, {firstName: 'Ben', lastName: 'Cole'});
+      const ben = await insertTestContact(client, BEN);
       await logInteraction(client, ana.id, {
         type: 'call',
         summary: 'Called mobile',
@@ -44,7 +47,9 @@ async function deleteItems(names: RegExp[]) {
   await screen.findByText(/^Deleted \d history item/);
 }
 
-it('removes two selected items from Recents and from the Dashboard', async () => {
+afterEach(() => jest.restoreAllMocks());
+
+it('removes two selected items from Recents and from the Dashboard (check 11)', async () => {
   await renderAppWithHistory();
   await expectSummaries(['Called mobile', 'Site visit', 'Texted mobile']);
   await openTab('Recents');
@@ -88,6 +93,31 @@ it('leaves a follow-up in place when its history item is deleted', async () => {
   expect(await screen.findByText('Ask about pricing')).toBeOnTheScreen();
 });
 
+it("leaves selection mode on Android's back button", async () => {
+  await renderAppWithHistory();
+  await openTab('Recents');
+  await screen.findByRole('heading', {name: 'Today'});
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const addListenerSpy = jest.spyOn(BackHandler, 'addEventListener');
+  await pressButton('Select items');
+  await waitFor(() => expect(addListenerSpy).toHaveBeenCalled());
+  const [, handleBackPress] = addListenerSpy.mock.calls[0];
+
+  const isConsumed = handleBackPress();
+
+  expect(isConsumed).toBe(true);
+  expect(await screen.findByRole('heading', {name: 'Recents'})).toBeOnTheScreen();
+});
+
+it('disables selection while no item is listed', async () => {
+  await renderApp();
+
+  await openTab('Recents');
+
+  await screen.findByText('No history yet');
+  expect(screen.getByRole('button', {name: 'Select items'})).toBeDisabled();
+});
+
 it('groups Recents by day', async () => {
   await renderAppWithHistory();
 
@@ -124,4 +154,36 @@ it('filters by contact', async () => {
   await pressButton(/Ben Cole/);
 
   await expectSummaries(['Texted mobile']);
+});
+
+it('moves the contact filter to the survivor of a merge', async () => {
+  const {account} = await renderAppWithHistory();
+  await openTab('Recents');
+  await pressButton('Everyone');
+  await pressButton(/Ben Cole/);
+
+  await insertTestContact(await createTestClient(account), {...BEN, createdAt: 1});
+
+  await screen.findByText(/^Merged with a duplicate/);
+  await expectSummaries(['Texted mobile']);
+});
+
+it("opens Recents filtered to shares from the Dashboard's count", async () => {
+  await renderAppWithHistory();
+
+  await pressButton('Shared this week: 0');
+
+  expect(await screen.findByRole('button', {name: 'Shares'})).toBeOnTheScreen();
+});
+
+it("clears an earlier search when the Dashboard's link opens Recents", async () => {
+  await renderAppWithHistory();
+  await openTab('Recents');
+  await typeText('Search history and notes', 'visit');
+  await openTab('Dashboard');
+
+  await pressButton('Open Recents');
+
+  await screen.findByRole('heading', {name: 'Recents'});
+  await expectSummaries(['Called mobile', 'Site visit', 'Texted mobile']);
 });

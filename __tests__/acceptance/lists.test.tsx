@@ -31,7 +31,7 @@ function expectCards(expectedNames: string[]) {
   });
 }
 
-it('shows an added contact as a card and in the Recent list', async () => {
+it('shows an added contact as a card and in the Recent list (check 1)', async () => {
   await renderApp();
   await openTab('Contacts');
   await pressButton('Add');

@@ -1,5 +1,5 @@
-import type {ReactElement} from 'react';
-import {ScrollView, View} from 'react-native';
+import {useRef, type ReactElement} from 'react';
+import {ScrollView, View, type LayoutChangeEvent} from 'react-native';
 import {sizes, spacing} from '../constants/theme';
 import {createThemedStyles} from '../hooks/useTheme';
 import type {SegmentedControlProps} from './SegmentedControl';
@@ -13,9 +13,16 @@ export function TabStrip<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  function scrollToTab({nativeEvent}: LayoutChangeEvent): void {
+    scrollViewRef.current?.scrollTo({x: nativeEvent.layout.x - spacing.xs, animated: false});
+  }
+
   return (
     <View role="tablist" style={styles.strip}>
       <ScrollView
+        ref={scrollViewRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
@@ -28,6 +35,7 @@ export function TabStrip<Value extends string>({
               role="tab"
               aria-label={option.label}
               aria-selected={isSelected}
+              onLayout={event => isSelected && scrollToTab(event)}
               onPress={() => onChange(option.value)}
               style={[styles.tab, isSelected && styles.selected]}>
               <Text variant="compactStrong" color={isSelected ? 'primary' : 'textSecondary'}>

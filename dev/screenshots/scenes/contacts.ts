@@ -18,12 +18,19 @@ export const scenes: Scene[] = [
       await app.captureScreen('contacts');
       await app.pressButton('Import or export a file');
       await app.captureScreen('contacts-file-actions');
-      await app.getByRole('button', 'Close').click({position: {x: 8, y: 8}});
+      await app.closeSheet();
+      await app.pressButton(/^Filter by list/);
+      await app.captureScreen('contacts-list-filter');
+      await app.closeSheet();
 
+      await searchContacts(app, 'ruth');
+      await app.pressButton('Call Ruth Abbott');
+      await app.captureScreen('contacts-do-not-contact');
+      await app.pressButton('Cancel');
       await searchContacts(app, 'daniel');
       await app.pressButton('More for Daniel Okafor');
       await app.captureScreen('contacts-more');
-      await app.getByRole('button', 'Close').click({position: {x: 8, y: 8}});
+      await app.closeSheet();
       await searchContacts(app, 'harbor');
       await app.pressText('Daniel Okafor');
       await app.waitForText('Full history');
@@ -83,6 +90,9 @@ export const scenes: Scene[] = [
       await app.captureScreen('contacts-label');
       await app.pressRole('radio', 'Work');
       await app.pressButton('Save');
+      await app.pressButton('More for Noor');
+      await app.captureScreen('contacts-more-no-email');
+      await app.closeSheet();
       await app.pressText('(415) 555-0188');
       await app.waitForText(/^Nothing yet/);
     },

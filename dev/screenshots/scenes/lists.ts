@@ -1,9 +1,9 @@
-import type {Scene} from '../types';
+import type {Scene, SceneDriver} from '../types';
 
 export const scenes: Scene[] = [
   {
     name: 'lists-delete-confirmation',
-    async run(app) {
+    async run(app: SceneDriver): Promise<void> {
       await app.openTab('Lists');
       await app.captureScreen('lists');
       await app.pressText('Needs fixing');
@@ -13,7 +13,7 @@ export const scenes: Scene[] = [
       await app.captureScreen('lists-custom-list');
       await app.pressButton('Add');
       await app.captureScreen('lists-add-members');
-      await app.page.getByRole('button', {name: 'Close'}).click({position: {x: 20, y: 20}});
+      await app.closeSheet();
       await app.pressButton('List options');
       await app.captureScreen('lists-options');
       await app.pressButton('Delete list');
@@ -22,7 +22,9 @@ export const scenes: Scene[] = [
   {
     name: 'lists-custom-list-empty',
     login: 'empty',
-    async run(app) {
+    async run(app: SceneDriver): Promise<void> {
+      await app.openTab('Recents');
+      await app.captureScreen('recents-empty');
       await app.openTab('Lists');
       await app.captureScreen('lists-empty');
       await app.pressText('Going cold');

@@ -1,9 +1,5 @@
 import type {Scene, SceneDriver} from '../types';
 
-async function closeSheet(app: SceneDriver): Promise<void> {
-  await app.getByRole('button', 'Close').click({position: {x: 5, y: 5}});
-}
-
 async function showDashboard(app: SceneDriver): Promise<void> {
   await app.waitForText('Ask about the pilot budget');
   await app.captureScreen('dashboard');
@@ -12,7 +8,8 @@ async function showDashboard(app: SceneDriver): Promise<void> {
   await app.pressButton('In 3 days');
   await app.pressButton(/^Due: /);
   await app.captureScreen('dashboard-follow-up-sheet-edited');
-  await closeSheet(app);
+  await app.closeSheet();
+  await app.captureScreen('discard-confirmation');
   await app.pressButton('Discard');
   await app.pressText('Send the revised quote');
   await app.captureScreen('dashboard-action-sheet');
@@ -24,6 +21,10 @@ async function showDashboard(app: SceneDriver): Promise<void> {
   await app.waitForText('Luis Ortega');
   await app.captureScreen('follow-up-list');
   await app.pressButton('Back');
+  await app.pressButton('See all open actions');
+  await app.waitForText('Send the revised quote');
+  await app.captureScreen('action-list');
+  await app.pressButton('Back');
   await app.openMenuEntry('Notifications');
   await app.waitForText('Follow up with Marta Lindqvist');
 }
@@ -31,9 +32,11 @@ async function showDashboard(app: SceneDriver): Promise<void> {
 async function showContactTabs(app: SceneDriver): Promise<void> {
   await app.pressText('Send pricing after the demo');
   await app.pressButton('Open contact');
+  await app.waitForText('Called mobile');
+  await app.captureScreen('contact-history');
   await app.pressButton(/^Log /);
   await app.captureScreen('log-interaction-sheet');
-  await closeSheet(app);
+  await app.closeSheet();
   await app.openTab('Actions');
   await app.waitForText('Past actions');
   await app.captureScreen('contact-actions');
@@ -42,11 +45,11 @@ async function showContactTabs(app: SceneDriver): Promise<void> {
   await app.captureScreen('contact-follow-ups');
   await app.pressText('Book the demo');
   await app.captureScreen('past-follow-up-sheet');
-  await closeSheet(app);
+  await app.closeSheet();
   await app.pressButton('Reset follow-up');
   await app.waitForText(/^This resets/);
   await app.captureScreen('follow-up-reset-sheet');
-  await closeSheet(app);
+  await app.closeSheet();
   await app.openTab('Notes');
   await app.waitForText(/^Demo went well/);
   await app.captureScreen('contact-notes');
@@ -64,6 +67,9 @@ async function showEmptyStates(app: SceneDriver): Promise<void> {
   await app.pressButton('See follow-ups');
   await app.waitForText('No follow-ups set');
   await app.captureScreen('follow-up-list-empty');
+  await app.pressButton('Set follow-up');
+  await app.captureScreen('contact-picker-empty');
+  await app.closeSheet();
   await app.pressButton('Back');
   await app.pressButton('Back');
 
@@ -81,7 +87,14 @@ async function showEmptyStates(app: SceneDriver): Promise<void> {
   await app.pressButton('Cancel');
 
   await app.openTab('Contacts');
-  await app.pressButton(/^Call /);
+  await app.pressButton(/^More for /);
+  await app.pressButton('Contact details');
+  await app.openTab('History');
+  await app.waitForText('No history yet');
+  await app.captureScreen('contact-history-empty');
+  await app.pressButton('Call, text or email');
+  await app.pressButton('Call (206) 555-0171');
+  await app.waitForText('Called mobile');
   await app.controlAdapters(adapters => adapters.foreground.setInForeground(false));
   await app.controlAdapters(adapters => adapters.foreground.setInForeground(true));
   await app.waitForText('How did the call go?');
@@ -90,8 +103,9 @@ async function showEmptyStates(app: SceneDriver): Promise<void> {
   await app.waitForText('New note');
   await app.captureScreen('note-editor-empty');
   await app.pressButton('Cancel');
-  await app.pressButton(/^More for /);
-  await app.pressButton('Contact details');
+  await app.openTab('Follow-ups');
+  await app.waitForText('No follow-ups set');
+  await app.captureScreen('contact-follow-ups-empty');
   await app.openTab('Notes');
   await app.waitForText('No notes yet');
   await app.captureScreen('contact-notes-empty');

@@ -10,7 +10,7 @@ import {
 import type {ReactElement} from 'react';
 import {useController, type UseFormReturn} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
-import {FormTextField, SwitchRow} from '../../components';
+import {FormTextField, SectionTitle, SwitchRow} from '../../components';
 import {IndustryField} from '../../components/IndustryField';
 import {cardStrings, contactFormStrings} from '../../constants/strings/contacts';
 import {spacing} from '../../constants/theme';
@@ -84,13 +84,16 @@ export function ContactFields({form}: {form: UseFormReturn<ContactFormValues>}):
         maxCount={MAX_EMAIL_COUNT}
         isValid={isValidEmailAddress}
       />
-      <SwitchRow
-        icon="cancel"
-        label={cardStrings.doNotContact}
-        description={contactFormStrings.doNotContactDescription}
-        value={isOptedOut.value}
-        onValueChange={isOptedOut.onChange}
-      />
+      <View>
+        <SectionTitle isPadded={false} icon="lock-outline" title={contactFormStrings.privacy} />
+        <SwitchRow
+          icon="cancel"
+          label={cardStrings.doNotContact}
+          description={contactFormStrings.doNotContactDescription}
+          value={isOptedOut.value}
+          onValueChange={isOptedOut.onChange}
+        />
+      </View>
     </>
   );
 }

@@ -82,7 +82,6 @@ function LabelledValueRow({
   const [isLabelSheetVisible, setIsLabelSheetVisible] = useState(false);
   const strings = contactFormStrings[name];
   const fieldLabel = `${strings.fieldLabel} ${index + 1}`;
-  const labelTitle = contactFormStrings.formatTypeLabel(fieldLabel);
   const text = field.value?.trim();
 
   return (
@@ -107,7 +106,10 @@ function LabelledValueRow({
             <View style={styles.label}>
               <Chip
                 label={formatDetailLabel(label.value)}
-                accessibilityLabel={`${labelTitle}: ${formatDetailLabel(label.value)}`}
+                accessibilityLabel={contactFormStrings.formatTypeLabel(
+                  fieldLabel,
+                  formatDetailLabel(label.value),
+                )}
                 onPress={() => setIsLabelSheetVisible(true)}
               />
             </View>
@@ -125,7 +127,8 @@ function LabelledValueRow({
       ) : null}
       <OptionSheet
         isVisible={isLabelSheetVisible}
-        title={labelTitle}
+        title={strings.labelTitle}
+        subtitle={text}
         options={[...new Set([...labels, label.value || 'other'])].map(value => ({
           value,
           label: formatDetailLabel(value),
