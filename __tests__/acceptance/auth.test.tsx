@@ -1,6 +1,8 @@
 import {screen} from '@testing-library/react-native';
 import {requestSignInLink, signInWithEmailCredential} from '../../src/api/auth';
+import {Logo} from '../../src/components';
 import {connectClient} from '../support/accountSessions';
+import {hideKeyboard, showKeyboard} from '../support/keyboard';
 import {createUniqueAddress} from '../support/mailbox';
 import {
   pressButton,
@@ -103,6 +105,17 @@ describe('password sign-in', () => {
 
     await submitCredentials(email, password);
     expect(await findDashboard()).toBeOnTheScreen();
+  });
+
+  it('gives the room of the logo to the form while the keyboard is open', async () => {
+    await renderSignedOutApp();
+    await screen.findByRole('button', {name: 'Sign in'});
+
+    showKeyboard();
+    expect(screen.UNSAFE_queryAllByType(Logo)).toHaveLength(0);
+
+    hideKeyboard();
+    expect(screen.UNSAFE_queryAllByType(Logo)).toHaveLength(1);
   });
 
   it.each(['code', 'link'])('resets a forgotten password with the emailed %s', async method => {

@@ -120,6 +120,7 @@ it('creates a company, then copies, shares and replaces its codes', async () => 
   await pressControl('radio', 'Create a company');
   await typeText('Company name', 'Fernway');
   await pressButton('Create company');
+  await screen.findByText('None yet. Create a playbook and choose who can use it.');
 
   await pressButton('Copy employee code');
   await pressButton('Share partner code');

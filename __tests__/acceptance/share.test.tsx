@@ -1,15 +1,20 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
-import {DeviceEventEmitter} from 'react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {scheduleFollowUp} from '../../src/services/followUps/scheduleFollowUp';
+import {shareMessage} from '../../src/services/sharing/shareMessage';
+import {createTestCompany} from '../support/company';
 import {openComposer, renderComposer, waitForMessage} from '../support/composer';
+import {hideKeyboard, showKeyboard} from '../support/keyboard';
 import {
   countSmtpAttempts,
   createUniqueAddress,
   listMessages,
   scriptSmtpReplies,
 } from '../support/mailbox';
+import {createTestPlaybook} from '../support/playbooks';
 import {openTab, pressButton, pressControl, typeText} from '../support/renderApp';
 import {readServerDocuments} from '../support/server';
+import {buildShareRequest} from '../support/shares';
+import {createTestClient, syncClients} from '../support/testClient';
 import {waitUntil} from '../support/waitUntil';
 
 const DEMO_TEXT = 'Hi Ana, here is the demo.\nhttps://video.example/demo';
@@ -106,6 +111,84 @@ it('announces a bounce, and asks before the address is used again', async () => 
   expect(await listMessages(address)).toHaveLength(1);
 });
 
+it('asks before an unconfirmed email is sent again', async () => {
+  const {address} = await renderComposer();
+  await scriptSmtpReplies(address, [{action: 'dropAfterMessage'}]);
+  await pressButton(/^Short demo/);
+  await pressButton('Send email');
+  await screen.findByText("We couldn't confirm your email to Ana Reed.");
+  await pressButton('View');
+
+  for (const buttonName of ['Edit and resend', 'Retry']) {
+    await pressButton(buttonName);
+    await screen.findByText(/they could receive it twice/);
+    await pressButton('Cancel');
+    await screen.findByRole('button', {name: buttonName, busy: false});
+  }
+  expect(screen.getByText('Unconfirmed')).toBeOnTheScreen();
+  await pressButton('Retry');
+  await pressButton('Send again');
+
+  expect(await screen.findByText('Sent')).toBeOnTheScreen();
+  expect(await countSmtpAttempts(address)).toBe(2);
+});
+
+it('reopens a failed email as an email, although the contact last received a text', async () => {
+  const {address} = await renderComposer({
+    prepare: (client, contact) =>
+      shareMessage(client, buildShareRequest(contact, {channel: 'sms', address: '+14155550132'})),
+  });
+  await scriptSmtpReplies(address, [{action: 'refuseMessage', code: 554, text: '5.7.1 Spam'}]);
+  await pressButton(/^Short demo/);
+  await pressControl('radio', 'Email');
+  await pressButton('Send email');
+
+  await pressButton('View');
+  await pressButton('Edit and resend');
+
+  expect(await screen.findByRole('button', {name: `To: ${address}`})).toBeOnTheScreen();
+});
+
+it('sends a read-only company item with a corrected link, and leaves the item unchanged', async () => {
+  const company = await createTestCompany();
+  const admin = await createTestClient(await company.addMember('admin'));
+  await createTestPlaybook(admin, [{kind: 'pitch', title: 'Company deck'}], {audience: 'all'});
+  await syncClients(admin);
+  const {address} = await renderComposer({profile: {companyId: company.id, role: 'partner'}});
+  await pressButton('Playbook: Clinics');
+  await pressControl('radio', /^First meetings/);
+  await pressButton(/^Company deck/);
+
+  await pressButton('Send email');
+  await screen.findByText(/the link is used for this message only/);
+  await typeText('Link', 'decks.example/tpyo');
+  await pressButton('Save');
+  await pressButton('Change the link');
+  await typeText('Link', 'decks.example/company');
+  await pressButton('Save');
+  await screen.findByText('decks.example/company');
+  await pressButton('Send email');
+
+  expect((await waitForMessage(address)).text).toContain('Hi Ana\nhttps://decks.example/company');
+  expect(await readServerDocuments('playbookItems', admin.userId)).toMatchObject([
+    {mediaUrl: null},
+  ]);
+});
+
+it('adds an item to an empty playbook without leaving the share', async () => {
+  await renderComposer({prepare: client => createTestPlaybook(client)});
+  await pressButton('Playbook: Clinics');
+  await pressControl('radio', /^First meetings/);
+
+  await pressButton('Add item');
+  await typeText('Title', 'Opener');
+  await typeText('Message', 'Hello {{firstName}}');
+  await pressButton('Save');
+  await pressButton(/^Opener/);
+
+  expect(await screen.findByDisplayValue('Hello Ana')).toBeOnTheScreen();
+});
+
 it('opens a text in Messages, then suggests the next item and the same channel', async () => {
   const {adapters} = await renderComposer();
   await pressButton(/^Short demo/);
@@ -141,7 +224,7 @@ it('asks for a missing address and link, and names the blank fields before sendi
   await pressButton('Save');
   await pressButton('Send email');
   await screen.findByText('Check this message');
-  expect(screen.getByText(/no value: Job title.*no such field: \{\{city\}\}/)).toBeOnTheScreen();
+  expect(screen.getByText(/left blank: Job title.*no such field: \{\{city\}\}/)).toBeOnTheScreen();
   await pressButton('Send anyway');
 
   expect((await waitForMessage(address)).text).toContain('For a  in\nhttps://decks.example/slides');
@@ -150,7 +233,7 @@ it('asks for a missing address and link, and names the blank fields before sendi
   );
 });
 
-it('keeps a draft and the copy choice across a restart, and asks before replacing edits', async () => {
+it('keeps a draft and its copy choice across a restart', async () => {
   const app = await renderComposer();
   await pressButton(/^Short demo/);
   await typeText('Message', 'My own words');
@@ -161,12 +244,21 @@ it('keeps a draft and the copy choice across a restart, and asks before replacin
 
   await app.restart();
   await openComposer();
+
+  expect(await screen.findByLabelText('Message')).toHaveDisplayValue('My own words');
+  expect(screen.getByRole('checkbox', {name: 'Send me a copy'})).toBeChecked();
+});
+
+it('asks before another item replaces edits', async () => {
+  await renderComposer();
+  await pressButton(/^Short demo/);
+  await typeText('Message', 'My own words');
+
   await pressButton('Item: Short demo');
   await pressButton(/^Slides/);
   await pressButton('Keep my edits');
 
   expect(await screen.findByLabelText('Message')).toHaveDisplayValue('My own words');
-  expect(screen.getByRole('checkbox', {name: 'Send me a copy'})).toBeChecked();
 });
 
 it('asks before an item shared from its playbook replaces a draft', async () => {
@@ -218,10 +310,10 @@ it('gives the room of the selectors to the message while the keyboard is open', 
   await pressButton(/^Short demo/);
   const itemSelector = await screen.findByRole('button', {name: 'Item: Short demo'});
 
-  act(() => DeviceEventEmitter.emit('keyboardDidShow', {endCoordinates: {height: 253}}));
+  showKeyboard();
   expect(itemSelector).not.toBeOnTheScreen();
   expect(screen.getByRole('button', {name: 'Send email'})).toBeOnTheScreen();
 
-  act(() => DeviceEventEmitter.emit('keyboardDidHide', {}));
+  hideKeyboard();
   expect(screen.getByRole('button', {name: 'Item: Short demo'})).toBeOnTheScreen();
 });

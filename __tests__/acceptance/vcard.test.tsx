@@ -1,3 +1,4 @@
+import type {VcardRun} from '@pitchfolio/domain';
 import {screen} from '@testing-library/react-native';
 import ICAL from 'ical.js';
 import {createUniqueAddress, listMessages} from '../support/mailbox';
@@ -9,7 +10,7 @@ import {
   renderApp,
   typeText,
 } from '../support/renderApp';
-import {createTestAccount} from '../support/server';
+import {createTestAccount, writeServerDocument} from '../support/server';
 import {buildTestEmail, insertTestContact} from '../support/testContext';
 
 async function renderWithContacts(profile = {}) {
@@ -85,6 +86,34 @@ it('previews the email, leaves out an unticked contact and records the history',
   await pressButton('Back');
   await openTab('Recents');
   expect(await screen.findByText('Sent your vCard')).toBeOnTheScreen();
+});
+
+it('follows the progress of a run that started before the app did', async () => {
+  const vcardRun: VcardRun = {
+    id: 'run-1',
+    contactCount: 5000,
+    attemptedCount: 1050,
+    sentCount: 1000,
+    undeliveredCount: 30,
+    skippedCount: 200,
+    lastContactId: null,
+    isFinished: false,
+    updatedAt: Date.now(),
+  };
+  const account = await createTestAccount({profile: {vcardRun, lastVcardRunAt: Date.now()}});
+  await renderApp({account});
+  await openMenuEntry('Share vCard');
+  expect(
+    await screen.findByRole('progressbar', {value: {text: '1,230 of 5,000'}}),
+  ).toBeOnTheScreen();
+
+  await writeServerDocument('users', account.userId, {
+    vcardRun: {attemptedCount: 2050, sentCount: 2000},
+  });
+
+  expect(
+    await screen.findByRole('progressbar', {value: {text: '2,230 of 5,000'}}),
+  ).toBeOnTheScreen();
 });
 
 it('disables Share vCard while offline and says why', async () => {

@@ -20,7 +20,7 @@ export function ConfirmEmailBanner({style}: {style?: StyleProp<ViewStyle>}): Rea
   const isConfirmed = useIsEmailConfirmed();
   const confirmation = useEmailConfirmation();
   const form = useForm({resolver: zodResolver(signInCodeSchema), defaultValues: {email, code: ''}});
-  const submitForm = form.handleSubmit(credential => confirmation.submit(credential));
+  const submitForm = form.handleSubmit(credential => confirmation.submitRequest(credential));
 
   if (isConfirmed) {
     return null;

@@ -31,7 +31,7 @@ export function ResendCodeButton({
         variant="text"
         label={authStrings.resendCode}
         isBusy={request.isPending}
-        onPress={() => request.submit({email, purpose}, handleSent)}
+        onPress={() => request.submitRequest({email, purpose}, handleSent)}
         style={style}
       />
       <RequestError message={request.errorMessage} />

@@ -17,7 +17,7 @@ interface SignInCodeFormProps {
 export function SignInCodeForm({email, onSignedIn}: SignInCodeFormProps): ReactElement {
   const signIn = useEmailSignIn();
   const form = useForm({resolver: zodResolver(signInCodeSchema), values: {email, code: ''}});
-  const submitForm = form.handleSubmit(credential => signIn.submit(credential, onSignedIn));
+  const submitForm = form.handleSubmit(credential => signIn.submitRequest(credential, onSignedIn));
   return (
     <>
       <SignInCodeField control={form.control} name="code" onSubmit={submitForm} />

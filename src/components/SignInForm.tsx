@@ -42,9 +42,9 @@ export function SignInForm({
 
   const submitForm = form.handleSubmit(({email, password}) => {
     if (isPasswordMethod) {
-      signIn.submit({email, password}, onSignedIn);
+      signIn.submitRequest({email, password}, onSignedIn);
     } else {
-      linkRequest.submit({email, purpose: 'signIn'}, () => onLinkSent(email));
+      linkRequest.submitRequest({email, purpose: 'signIn'}, () => onLinkSent(email));
     }
   });
 

@@ -1,7 +1,7 @@
 import type {CompanyRefusalReason, InviteRole, Role} from '@pitchfolio/domain';
 import {formatCount} from '../../utils/formatText';
 
-export const roleLabels: Record<Role, string> = {
+export const ROLE_LABELS: Record<Role, string> = {
   admin: 'Admin',
   employee: 'Employee',
   partner: 'Partner',
@@ -13,7 +13,7 @@ const ROLE_PHRASES: Record<Role, string> = {
   partner: 'a partner',
 };
 
-export const roleDescriptions: Record<Role, string> = {
+export const ROLE_DESCRIPTIONS: Record<Role, string> = {
   admin: 'Publishes playbooks and manages members',
   employee: 'Shares from the playbooks for employees',
   partner: 'Shares from the playbooks for partners',
@@ -30,12 +30,15 @@ export const companyStrings = {
   privacyNote:
     'Members see only the contacts and lists that you share. Your notes, history, actions and follow-ups stay private.',
   playbooks: 'Company playbooks',
+  publishHint: 'None yet. Create a playbook and choose who can use it.',
   contacts: 'Company contacts',
   formatMemberCount: (count: number): string => formatCount(count, 'member'),
   formatPlaybookCount: (count: number): string =>
     count === 0 ? 'None published yet' : `${formatCount(count, 'playbook')} to share from`,
   formatContactCount: (count: number): string =>
-    count === 0 ? 'None shared yet' : `${formatCount(count, 'contact')} shared by members`,
+    count === 0
+      ? 'None yet. Open a contact or a list to share it.'
+      : `${formatCount(count, 'contact')} shared by members`,
   formatPlaybookCopyNotice: (copyName: string): string =>
     `You're no longer an admin, so your unsynced changes were saved as “${copyName}” in your own playbooks.`,
 };

@@ -44,7 +44,7 @@ export const contactFileStrings = {
     {
       icon: 'table',
       title: 'Your own spreadsheet',
-      subtitle: 'Save it as “CSV UTF-8”, with one contact a row',
+      subtitle: 'Save it as “CSV UTF-8”, with one contact per row',
     },
     {
       icon: 'card-account-details-outline',
@@ -82,7 +82,7 @@ export const exportStrings = {
       subtitle: 'For a phone or an email address book',
     },
   },
-  scopeHint: 'Your notes and history stay private, and contacts that colleagues own are left out.',
+  scopeHint: 'The file leaves out your notes and history, and contacts that co-workers own.',
   noContacts: 'There are no contacts of your own here to export.',
   progressLabel: 'Preparing the file',
   accountTitle: 'Export my data',

@@ -41,7 +41,7 @@ export const playbookStrings = {
   publishCopy: 'Publish a copy',
   publishCopyDescription: 'Your company gets its own copy. This one stays private.',
   publish: 'Publish',
-  published: 'Copy added to your company’s playbooks',
+  published: "Copy added to your company's playbooks",
   export: 'Export as CSV',
   delete: 'Delete playbook',
   deleteMessage: 'Its items are deleted too. Messages you have sent or queued are not affected.',
@@ -76,7 +76,7 @@ export const itemStrings = {
   section: 'Items',
   reorder: 'Reorder',
   reorderTitle: 'Reorder items',
-  reorderHint: 'The first item that a contact has not had is suggested next.',
+  reorderHint: "When you share, the first item a contact hasn't received is marked “Next”.",
   done: 'Done',
   duplicate: 'Duplicate item',
   move: 'Move to another playbook',
@@ -97,7 +97,7 @@ export const itemStrings = {
   changeContact: 'Change',
   choosePreviewContact: 'Preview for another contact',
   formatEmptyField: (label: string, field: string): string =>
-    `${label} is blank here. Write {{${field}|other words}} to use those words when it is.`,
+    `${label} is missing here. To fill the gap, write {{${field}|your words}}.`,
   formatPreviewTitle: (name: string): string => `Preview for ${name}`,
   formatInsertField: (label: string): string => `Insert ${label}`,
   formatAddLink: (title: string): string => `Add a link to ${title}`,
@@ -129,13 +129,13 @@ export const loadPlaybookStrings = {
   starterSection: 'Start from a ready-made set',
   ownSection: 'Bring your own',
   importFile: 'Import a CSV file',
-  importFileDescription: 'From a spreadsheet, or exported by a colleague',
+  importFileDescription: 'From a spreadsheet, or exported by a co-worker',
   addStarter: 'Add to my playbooks',
   starterHint: 'You can change every word. Decks, videos and datasheets ask for your own link.',
   importTitle: 'Import a playbook',
   introTitle: 'Bring a playbook from a spreadsheet',
   introMessage:
-    'Save it as CSV, with one item a row under these headings. You see a preview before anything is added.',
+    'Save it as CSV, with one item per row under these headings. You see a preview before anything is added.',
   columns: [
     {
       icon: 'shape-outline',

@@ -40,7 +40,7 @@ export const profileStrings = {
     formatLabel: (index: number): string => formatIndexedLabel('Email', index),
   },
   formatRemove: (label: string): string => `Remove ${label.toLowerCase()}`,
-  complete: 'Your profile is complete, so you can share your vCard.',
+  complete: 'Your profile is complete, so you can use “Share vCard” in the menu.',
   formatMissingFields: (fields: RequiredProfileField[]): string => {
     const names = fields.map(field => REQUIRED_FIELD_NAMES[field]);
     const nameList = [names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean).join(' and ');

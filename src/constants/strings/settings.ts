@@ -14,7 +14,7 @@ export const settingsStrings = {
     {
       icon: 'card-account-details-outline',
       title: 'Contacts and lists',
-      subtitle: "Also those assigned to your company. Your phone's address book stays.",
+      subtitle: "Including those shared with your company. Your phone's address book stays.",
     },
     {
       icon: 'clock-outline',
@@ -34,11 +34,8 @@ export const settingsStrings = {
   ],
   keepCopy: 'Keep a copy first',
   confirmDeletion: 'Delete my account',
-  deleteConfirmation: {
-    title: 'Delete your account?',
-    message: "All of your data will be removed, and we can't bring it back.",
-    confirmLabel: 'Delete',
-  },
+  deleteTitle: 'Delete your account?',
+  deleteMessage: "All of your data will be removed, and we can't bring it back.",
   signInToDelete: "Sign in to show that it's you. Your account is then deleted.",
   accountDeleted: 'Your account has been deleted',
 } as const;

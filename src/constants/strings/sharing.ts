@@ -29,7 +29,6 @@ export const composerStrings = {
   item: 'Item',
   choosePlaybook: 'Choose a playbook',
   chooseItem: 'Choose what to share',
-  allIndustries: 'All industries',
   companyPlaybook: 'Company',
   next: 'Next',
   formatLastSent: (date: string): string => `Sent ${date}`,
@@ -71,7 +70,7 @@ export const composerStrings = {
   copyText: 'Copy text',
   textCopied: 'Text copied',
   sendCopy: 'Send me a copy',
-  formatEmptyFields: (fields: string): string => `Left blank because there is no value: ${fields}.`,
+  formatEmptyFields: (fields: string): string => `Missing, so left blank: ${fields}.`,
   formatUnknownFields: (fields: string): string =>
     `Left blank because there is no such field: ${fields}.`,
   formatTypedFields: (fields: string): string => `Not filled in, and sent as typed: ${fields}.`,
@@ -79,9 +78,8 @@ export const composerStrings = {
   sendAnyway: 'Send anyway',
   keepEditing: 'Keep editing',
 
-  link: 'Link',
-  linkPlaceholder: 'example.com/deck',
   addLink: 'Add a link',
+  changeLink: 'Change the link',
   formatLinkMissing: (kind: string): string =>
     `This ${kind.toLowerCase()} has no link yet. Add one before you share it.`,
   linkSavedToItem: 'It will be saved to this item for next time.',
@@ -103,8 +101,8 @@ const TONE_OPTIONS: Record<RewriteTone, {label: string; description: string}> = 
 };
 
 const REWRITE_FAILURES: Record<PersonaliseFailureReason | 'noConnection', string> = {
-  notConfigured: "AI personalise hasn't been set up on this server.",
-  noConsent: "Your permission for AI personalise hasn't reached the server yet.",
+  notConfigured: "AI personalise hasn't been set up for Pitchfolio yet.",
+  noConsent: "Your permission for AI personalise hasn't synced yet. Try again in a moment.",
   noConnection: "We couldn't reach the server.",
   timeout: 'The AI took too long to answer.',
   providerError: "The AI service couldn't rewrite this just now.",

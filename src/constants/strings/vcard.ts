@@ -3,7 +3,7 @@ import {formatCount, formatNumber, joinParts} from '../../utils/formatText';
 export const vcardStrings = {
   share: 'Share vCard',
   introduction:
-    'Email your contact card to your contacts, so they have your latest details. Each person gets their own email.',
+    'Email your business card to your contacts, so they have your latest details. Each person gets their own email.',
   card: 'Your card',
   editProfile: 'Edit profile',
   completeProfile: 'Complete profile',
@@ -12,7 +12,7 @@ export const vcardStrings = {
   formatNextRun: (dateTime: string): string => `Next send allowed: ${dateTime}`,
 
   currentRun: 'Sending your vCard',
-  progress: 'Contacts processed',
+  progress: 'Going through your contacts',
   progressHelp: 'Sending carries on if you close the app.',
   lastRun: 'Last send',
   sent: 'Sent',

@@ -9,7 +9,7 @@ import {getErrorMessage} from '../useServiceMutation';
 
 export interface AuthRequest<Input> {
   /** Ignored while a request runs. `onSuccess` is called only if the component is still mounted. */
-  submit(input: Input, onSuccess?: () => void): void;
+  submitRequest(input: Input, onSuccess?: () => void): void;
   clearError(): void;
   isPending: boolean;
   errorMessage: string | undefined;
@@ -21,7 +21,7 @@ export function useAuthRequest<Input, Result>(
   onResult?: (result: Result) => void,
 ): AuthRequest<Input> {
   const {adapters, firebase} = useEnvironment();
-  const isRunning = useRef(false);
+  const isRunningRef = useRef(false);
   const {mutate, reset, isPending, error} = useMutation({
     mutationFn: (input: Input) =>
       runAccountRequest(adapters.network, () => sendRequest(firebase, input)),
@@ -32,14 +32,14 @@ export function useAuthRequest<Input, Result>(
       }
     },
     onSettled() {
-      isRunning.current = false;
+      isRunningRef.current = false;
     },
   });
 
-  const submit = useCallback(
+  const submitRequest = useCallback(
     (input: Input, onSuccess?: () => void) => {
-      if (!isRunning.current) {
-        isRunning.current = true;
+      if (!isRunningRef.current) {
+        isRunningRef.current = true;
         mutate(input, {onSuccess: () => onSuccess?.()});
       }
     },
@@ -47,7 +47,7 @@ export function useAuthRequest<Input, Result>(
   );
 
   return {
-    submit,
+    submitRequest,
     clearError: reset,
     isPending,
     errorMessage: error ? getErrorMessage(error) : undefined,

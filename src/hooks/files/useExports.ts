@@ -13,7 +13,7 @@ interface FileExport<Request> {
   isRunning: boolean;
   /** Null unless the export is running and its size is known. */
   progress: ExportProgress | null;
-  start(request: Request, onShared?: () => void): void;
+  startExport(request: Request, onShared?: () => void): void;
 }
 
 function useFileExport<Request>(
@@ -30,7 +30,7 @@ function useFileExport<Request>(
   return {
     isRunning: mutation.isPending,
     progress,
-    start: (request, onShared) =>
+    startExport: (request, onShared) =>
       mutation.mutate(request, {onSuccess: onShared, onSettled: () => setProgress(null)}),
   };
 }

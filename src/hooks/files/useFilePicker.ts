@@ -15,13 +15,13 @@ export function useFilePicker<File>(
   pickFile: (context: ServiceContext) => Promise<File | null>,
 ): FilePicker<File> {
   const [file, setFile] = useState<File | null>(null);
-  const picking = useServiceMutation(pickFile, {isErrorInline: true});
+  const pickMutation = useServiceMutation(pickFile, {isErrorInline: true});
   return {
     file,
-    errorMessage: picking.error && getErrorMessage(picking.error),
-    isPicking: picking.isPending,
+    errorMessage: pickMutation.error && getErrorMessage(pickMutation.error),
+    isPicking: pickMutation.isPending,
     pickFile: () =>
-      picking.mutate(undefined, {onSuccess: pickedFile => setFile(pickedFile ?? file)}),
+      pickMutation.mutate(undefined, {onSuccess: pickedFile => setFile(pickedFile ?? file)}),
     setFile,
   };
 }

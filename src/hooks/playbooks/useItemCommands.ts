@@ -1,10 +1,9 @@
 import type {Playbook, PlaybookItem} from '@pitchfolio/domain';
-import {commonStrings} from '../../constants/strings/common';
 import {itemStrings, playbookStrings} from '../../constants/strings/playbooks';
 import {duplicatePlaybookItem} from '../../services/playbooks/addPlaybookItem';
 import {deletePlaybookItem} from '../../services/playbooks/deletePlaybookItem';
 import {movePlaybookItem, reorderPlaybookItem} from '../../services/playbooks/movePlaybookItem';
-import {requestConfirmation} from '../../store/confirmations';
+import {confirmDeletion} from '../../store/confirmations';
 import {showToast} from '../../store/toasts';
 import {useServiceMutation} from '../useServiceMutation';
 
@@ -17,13 +16,13 @@ interface ItemCommands {
 }
 
 export function useItemCommands(): ItemCommands {
-  const duplication = useServiceMutation(duplicatePlaybookItem);
-  const deletion = useServiceMutation(deletePlaybookItem);
-  const reordering = useServiceMutation((context, input: {itemId: string; offset: number}) =>
+  const duplicateMutation = useServiceMutation(duplicatePlaybookItem);
+  const deleteMutation = useServiceMutation(deletePlaybookItem);
+  const reorderMutation = useServiceMutation((context, input: {itemId: string; offset: number}) =>
     reorderPlaybookItem(context, input.itemId, input.offset),
   );
   // The calling sheet closes first, so an onSuccess passed to `mutate` would not run.
-  const moving = useServiceMutation(
+  const moveMutation = useServiceMutation(
     async (context, input: {itemId: string; destination: Playbook}) => {
       await movePlaybookItem(context, input.itemId, input.destination.id);
       showToast({tone: 'success', message: itemStrings.formatMoved(input.destination.name)});
@@ -31,18 +30,13 @@ export function useItemCommands(): ItemCommands {
   );
 
   return {
-    duplicateItem: item => duplication.mutate(item.id),
-    reorderItem: (item, offset) => reordering.mutate({itemId: item.id, offset}),
-    moveItem: (item, destination) => moving.mutate({itemId: item.id, destination}),
+    duplicateItem: item => duplicateMutation.mutate(item.id),
+    reorderItem: (item, offset) => reorderMutation.mutate({itemId: item.id, offset}),
+    moveItem: (item, destination) => moveMutation.mutate({itemId: item.id, destination}),
     async deleteItem(item, onDeleted) {
-      const isConfirmed = await requestConfirmation({
-        title: playbookStrings.formatDeleteTitle(item.title),
-        message: itemStrings.deleteMessage,
-        confirmLabel: commonStrings.delete,
-        isDestructive: true,
-      });
-      if (isConfirmed) {
-        deletion.mutate(item.id, {onSuccess: onDeleted});
+      const title = playbookStrings.formatDeleteTitle(item.title);
+      if (await confirmDeletion(title, itemStrings.deleteMessage)) {
+        deleteMutation.mutate(item.id, {onSuccess: onDeleted});
       }
     },
   };

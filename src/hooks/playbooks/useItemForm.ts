@@ -19,9 +19,9 @@ interface ItemForm {
   values: PlaybookItemDetails;
   isSaving: boolean;
   focusField(name: keyof PlaybookItemDetails): void;
-  submit(): Promise<void>;
+  submitForm(): Promise<void>;
   /** Leaves the editor without asking about unsaved text. */
-  close(): void;
+  closeEditor(): void;
 }
 
 function getDefaultValues(item: PlaybookItem | null): PlaybookItemDetails {
@@ -49,18 +49,20 @@ export function useItemForm(playbookId: string, item: PlaybookItem | null): Item
       : addPlaybookItem(context, playbookId, details);
   }
 
-  function close(): void {
+  function closeEditor(): void {
     disableGuard();
     navigation.goBack();
   }
 
-  const saving = useServiceMutation(saveItem);
+  const saveMutation = useServiceMutation(saveItem);
   return {
     control: form.control,
     values: form.watch(),
-    isSaving: saving.isPending || saving.isSuccess,
+    isSaving: saveMutation.isPending || saveMutation.isSuccess,
     focusField: form.setFocus,
-    submit: form.handleSubmit(details => saving.mutate(details, {onSuccess: close})),
-    close,
+    submitForm: form.handleSubmit(details =>
+      saveMutation.mutate(details, {onSuccess: closeEditor}),
+    ),
+    closeEditor,
   };
 }

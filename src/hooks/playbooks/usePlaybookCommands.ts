@@ -1,11 +1,10 @@
 import type {Playbook} from '@pitchfolio/domain';
 import {StackActions, useNavigation} from '@react-navigation/native';
-import {commonStrings} from '../../constants/strings/common';
 import {playbookStrings} from '../../constants/strings/playbooks';
 import {copyPlaybook} from '../../services/playbooks/copyPlaybook';
 import {deletePlaybook} from '../../services/playbooks/deletePlaybook';
 import {exportPlaybook} from '../../services/playbooks/playbookFiles';
-import {requestConfirmation} from '../../store/confirmations';
+import {confirmDeletion} from '../../store/confirmations';
 import {showToast} from '../../store/toasts';
 import {useServiceMutation} from '../useServiceMutation';
 
@@ -20,10 +19,10 @@ interface PlaybookCommands {
 
 export function usePlaybookCommands(playbook: Playbook): PlaybookCommands {
   const navigation = useNavigation();
-  const duplication = useServiceMutation(context => copyPlaybook(context, playbook.id));
-  const exporting = useServiceMutation(exportPlaybook);
+  const duplicateMutation = useServiceMutation(context => copyPlaybook(context, playbook.id));
+  const exportMutation = useServiceMutation(exportPlaybook);
   // The deletion unmounts the caller, so an onSuccess passed to `mutate` would not run.
-  const deletion = useServiceMutation(async context => {
+  const deleteMutation = useServiceMutation(async context => {
     await deletePlaybook(context, playbook.id);
     navigation.goBack();
   });
@@ -36,21 +35,16 @@ export function usePlaybookCommands(playbook: Playbook): PlaybookCommands {
   return {
     showCopy,
     duplicatePlaybook: () =>
-      duplication.mutate(undefined, {
+      duplicateMutation.mutate(undefined, {
         onSuccess: copy => showCopy(copy, playbookStrings.duplicated),
       }),
-    exportPlaybook: () => exporting.mutate(playbook.id),
+    exportPlaybook: () => exportMutation.mutate(playbook.id),
     async deletePlaybook() {
-      const isConfirmed = await requestConfirmation({
-        title: playbookStrings.formatDeleteTitle(playbook.name),
-        message: playbook.companyId
-          ? playbookStrings.deletePublishedMessage
-          : playbookStrings.deleteMessage,
-        confirmLabel: commonStrings.delete,
-        isDestructive: true,
-      });
-      if (isConfirmed) {
-        deletion.mutate();
+      const message = playbook.companyId
+        ? playbookStrings.deletePublishedMessage
+        : playbookStrings.deleteMessage;
+      if (await confirmDeletion(playbookStrings.formatDeleteTitle(playbook.name), message)) {
+        deleteMutation.mutate();
       }
     },
   };

@@ -21,7 +21,7 @@ interface PlaybookForm {
   control: Control<PlaybookDetails>;
   isDirty: boolean;
   isSaving: boolean;
-  submit(): Promise<void>;
+  submitForm(): Promise<void>;
 }
 
 function getDefaultValues(target: PlaybookFormTarget): PlaybookDetails {
@@ -57,11 +57,11 @@ export function usePlaybookForm(
     }
   }
 
-  const saving = useServiceMutation(savePlaybook);
+  const saveMutation = useServiceMutation(savePlaybook);
   return {
     control,
     isDirty: formState.isDirty,
-    isSaving: saving.isPending || saving.isSuccess,
-    submit: handleSubmit(details => saving.mutate(details, {onSuccess: onSaved})),
+    isSaving: saveMutation.isPending || saveMutation.isSuccess,
+    submitForm: handleSubmit(details => saveMutation.mutate(details, {onSuccess: onSaved})),
   };
 }

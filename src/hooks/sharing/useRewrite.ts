@@ -6,22 +6,26 @@ import {requestConfirmation} from '../../store/confirmations';
 import {getErrorMessage, useServiceMutation} from '../useServiceMutation';
 import type {DraftControl} from './useShareDraft';
 
-type RewriteOutcome =
-  | {isApplied: true; previousText: string; rewrittenText: string}
-  | {isApplied: false; reason: string};
+interface AppliedRewrite {
+  previousText: string;
+  rewrittenText: string;
+}
 
 export interface RewriteControl {
   isPending: boolean;
-  outcome: RewriteOutcome | null;
+  /** Stays true when a later rewrite fails. */
+  canUndo: boolean;
+  failureMessage: string | null;
   startRewrite(tone: RewriteTone, isUsingNotes: boolean): void;
   undoRewrite(): Promise<void>;
-  dismissOutcome(): void;
+  dismissFailure(): void;
 }
 
 /** Rewrites `text` in `draft`. A reply that arrives after the caller unmounts is ignored. */
 export function useRewrite(draft: DraftControl, text: string): RewriteControl {
   const mutation = useServiceMutation(personaliseMessage, {isErrorInline: true});
-  const [outcome, setOutcome] = useState<RewriteOutcome | null>(null);
+  const [appliedRewrite, setAppliedRewrite] = useState<AppliedRewrite | null>(null);
+  const [failureMessage, setFailureMessage] = useState<string | null>(null);
   const latestTextRef = useRef(text);
   useLayoutEffect(() => {
     latestTextRef.current = text;
@@ -29,35 +33,38 @@ export function useRewrite(draft: DraftControl, text: string): RewriteControl {
 
   function applyRewrite(previousText: string, rewrittenText: string): void {
     if (latestTextRef.current !== previousText) {
-      setOutcome({isApplied: false, reason: aiStrings.superseded});
+      setFailureMessage(aiStrings.superseded);
       return;
     }
     draft.editMessage({text: rewrittenText});
-    setOutcome({isApplied: true, previousText, rewrittenText});
+    setAppliedRewrite({previousText, rewrittenText});
   }
 
   return {
     isPending: mutation.isPending,
-    outcome,
+    canUndo: appliedRewrite !== null,
+    failureMessage,
     startRewrite(tone, isUsingNotes) {
+      setFailureMessage(null);
       mutation.mutate(
         {contactId: draft.contactId, channel: draft.channel, text, tone, isUsingNotes},
         {
           onSuccess: rewrittenText => applyRewrite(text, rewrittenText),
-          onError: error => setOutcome({isApplied: false, reason: getErrorMessage(error)}),
+          onError: error => setFailureMessage(getErrorMessage(error)),
         },
       );
     },
     async undoRewrite() {
-      if (!outcome?.isApplied) {
+      if (!appliedRewrite) {
         return;
       }
       const confirmation = {...aiStrings.undoConfirmation, isDestructive: true};
-      if (text === outcome.rewrittenText || (await requestConfirmation(confirmation))) {
-        draft.editMessage({text: outcome.previousText});
-        setOutcome(null);
+      if (text === appliedRewrite.rewrittenText || (await requestConfirmation(confirmation))) {
+        draft.editMessage({text: appliedRewrite.previousText});
+        setAppliedRewrite(null);
+        setFailureMessage(null);
       }
     },
-    dismissOutcome: () => setOutcome(null),
+    dismissFailure: () => setFailureMessage(null),
   };
 }

@@ -19,6 +19,8 @@ import type {ComposerData} from './useComposerData';
 export interface ComposerStart {
   itemId?: string;
   edits?: MessageEdits;
+  /** Selects email to this address instead of the contact's default channel and address. */
+  emailAddress?: string;
 }
 
 export interface DraftControl {
@@ -46,6 +48,10 @@ function findItem(data: ComposerData, itemId: string | undefined): PlaybookItem 
   return data.playbooks.flatMap(playbook => playbook.items).find(item => item.id === itemId);
 }
 
+function getStartState({edits = {}, emailAddress}: ComposerStart): Partial<DraftState> {
+  return emailAddress ? {edits, channel: 'email', chosenAddresses: {email: emailAddress}} : {edits};
+}
+
 /** Holds what the user has chosen and typed, and stores it for as long as it has edits. */
 export function useShareDraft(data: ComposerData, start: ComposerStart): DraftControl {
   const profile = useProfile();
@@ -57,9 +63,10 @@ export function useShareDraft(data: ComposerData, start: ComposerStart): DraftCo
     () =>
       data.storedDraft?.draft ?? {
         item: findItem(data, start.itemId),
-        edits: start.edits ?? {},
+        edits: {},
         channel: selectDefaultChannel(data.addresses, data.pastShares),
         chosenAddresses: {},
+        ...getStartState(start),
       },
   );
 
@@ -78,13 +85,16 @@ export function useShareDraft(data: ComposerData, start: ComposerStart): DraftCo
     setState(current => ({...current, ...changes}));
   }
 
-  async function replaceMessage(nextItem: PlaybookItem, edits?: MessageEdits): Promise<void> {
-    if (nextItem.id === item?.id && (!edits || edits === state.edits)) {
+  async function replaceMessage(
+    nextItem: PlaybookItem,
+    request: ComposerStart = {},
+  ): Promise<void> {
+    if (nextItem.id === item?.id && (!request.edits || request.edits === state.edits)) {
       return;
     }
     const confirmation = {...composerStrings.replaceEditsConfirmation, isDestructive: true};
     if (!isEdited || (await requestConfirmation(confirmation))) {
-      updateState({item: nextItem, edits: edits ?? {}});
+      updateState({item: nextItem, ...getStartState(request)});
       setIsRestored(false);
     }
   }
@@ -93,7 +103,7 @@ export function useShareDraft(data: ComposerData, start: ComposerStart): DraftCo
   const offerStartMessage = useEffectEvent(() => {
     const startItem = findItem(data, start.itemId);
     if (startItem) {
-      void replaceMessage(startItem, start.edits);
+      void replaceMessage(startItem, start);
     }
   });
   useEffect(() => offerStartMessage(), [start]);

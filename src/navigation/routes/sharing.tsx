@@ -5,7 +5,6 @@ import {UnsentSharesScreen} from '../../screens/sharing/UnsentSharesScreen';
 import {Stack} from '../stack';
 
 export type SharingRoutes = {
-  /** Navigate with `{pop: true}`: `getId` otherwise reorders the stack, which freezes native screens. */
   ShareComposer: {contactId: string} & ComposerStart;
   ShareDetail: {shareId: string};
   UnsentShares: undefined;

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {Button, Logo, Screen, Text} from '../../components';
 import {authStrings} from '../../constants/strings/auth';
 import {spacing} from '../../constants/theme';
+import {useIsKeyboardVisible} from '../../hooks/useIsKeyboardVisible';
 
 interface AuthLayoutProps {
   title: string;
@@ -17,11 +18,13 @@ export function AuthLayout({
   children,
   onBackToSignIn,
 }: AuthLayoutProps): ReactElement {
+  const isKeyboardVisible = useIsKeyboardVisible();
   return (
     <Screen>
       <View style={styles.column}>
         <View style={styles.header}>
-          <Logo size={84} />
+          {/* The logo would push the form's button under the keyboard. */}
+          {!isKeyboardVisible && <Logo size={84} />}
           <Text role="heading" variant="display" align="center">
             {title}
           </Text>

@@ -19,7 +19,7 @@ export function ForgotPasswordScreen({
     defaultValues: route.params,
   });
   const submitForm = form.handleSubmit(({email}) =>
-    linkRequest.submit({email, purpose: 'resetPassword'}, () =>
+    linkRequest.submitRequest({email, purpose: 'resetPassword'}, () =>
       navigation.navigate('NewPassword', {email}),
     ),
   );

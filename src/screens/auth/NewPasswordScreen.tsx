@@ -25,9 +25,9 @@ export function NewPasswordScreen({
 
   const submitForms = passwordForm.handleSubmit(async ({password}) => {
     if (token) {
-      reset.submit({credential: {email, token}, password});
+      reset.submitRequest({credential: {email, token}, password});
     } else {
-      await codeForm.handleSubmit(credential => reset.submit({credential, password}))();
+      await codeForm.handleSubmit(credential => reset.submitRequest({credential, password}))();
     }
   });
 

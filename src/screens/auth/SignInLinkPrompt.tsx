@@ -16,8 +16,8 @@ function discardLink(): void {
 function OwnLinkSheet({link}: {link: SignInLink}): ReactElement {
   const confirmation = useEmailConfirmation();
   const signIn = useEmailSignIn(authStrings.signedInAgain);
-  const {submit, errorMessage} = link.purpose === 'confirmEmail' ? confirmation : signIn;
-  const redeemLink = useCallback(() => submit(link, discardLink), [link, submit]);
+  const {submitRequest, errorMessage} = link.purpose === 'confirmEmail' ? confirmation : signIn;
+  const redeemLink = useCallback(() => submitRequest(link, discardLink), [link, submitRequest]);
   useEffect(redeemLink, [redeemLink]);
 
   return (

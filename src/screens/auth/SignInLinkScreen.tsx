@@ -14,13 +14,13 @@ export function SignInLinkScreen({
 }: SignedOutScreenProps<'SignInLink'>): ReactElement {
   const {link, isExpected} = route.params;
   const signIn = useEmailSignIn();
-  const {submit} = signIn;
+  const {submitRequest} = signIn;
 
   useEffect(() => {
     if (isExpected) {
-      submit(link);
+      submitRequest(link);
     }
-  }, [isExpected, link, submit]);
+  }, [isExpected, link, submitRequest]);
 
   return (
     <AuthLayout
@@ -33,7 +33,7 @@ export function SignInLinkScreen({
       <SubmitRequestButton
         label={authStrings.signIn}
         request={signIn}
-        onPress={() => submit(link)}
+        onPress={() => submitRequest(link)}
       />
       {signIn.errorMessage && (
         <ResendCodeButton

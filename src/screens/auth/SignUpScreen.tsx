@@ -17,7 +17,7 @@ export function SignUpScreen({navigation, route}: SignedOutScreenProps<'SignUp'>
     resolver: zodResolver(signUpFormSchema),
     defaultValues: {email: route.params.email, password: ''},
   });
-  const submitForm = form.handleSubmit(credential => signUp.submit(credential));
+  const submitForm = form.handleSubmit(credential => signUp.submitRequest(credential));
   return (
     <AuthLayout title={authStrings.signUpTitle} message={authStrings.signUpMessage}>
       <AccountEmailField

@@ -40,8 +40,12 @@ export function CompanyCard({company}: {company: CompanySummary}): ReactElement 
       <Row
         icon="book-open-page-variant-outline"
         title={companyStrings.playbooks}
-        subtitle={companyStrings.formatPlaybookCount(playbookCount)}
-        numberOfLines={2}
+        subtitle={
+          playbookCount === 0 && company.role === 'admin'
+            ? companyStrings.publishHint
+            : companyStrings.formatPlaybookCount(playbookCount)
+        }
+        numberOfLines={0}
         hasChevron
         onPress={() => navigation.popTo('Tabs', {screen: 'Playbooks'})}
       />
@@ -49,7 +53,7 @@ export function CompanyCard({company}: {company: CompanySummary}): ReactElement 
         icon="card-account-details-outline"
         title={companyStrings.contacts}
         subtitle={companyStrings.formatContactCount(contactCount)}
-        numberOfLines={2}
+        numberOfLines={0}
         hasChevron
         hasDivider={false}
         onPress={() => navigation.navigate('ListDetail', {listId: COMPANY_LIST_ID})}

@@ -31,18 +31,18 @@ export function CompanySetup(): ReactElement {
     resolver: zodResolver(createCompanyRequestSchema),
     defaultValues: {name: profile.org ?? ''},
   });
-  const joining = useJoinCompany();
-  const creation = useCreateCompany();
-  const isBusy = joining.isPending || creation.isPending;
+  const joinMutation = useJoinCompany();
+  const createMutation = useCreateCompany();
+  const isBusy = joinMutation.isPending || createMutation.isPending;
   useDiscardGuard([joinForm.formState.isDirty, createForm.formState.isDirty].includes(true));
 
   const submitJoinForm = joinForm.handleSubmit(request =>
-    joining.mutate(request, {
+    joinMutation.mutate(request, {
       onError: error => joinForm.setError('code', {message: getErrorMessage(error)}),
     }),
   );
   const submitCreateForm = createForm.handleSubmit(request =>
-    creation.mutate(request, {
+    createMutation.mutate(request, {
       onError: error => createForm.setError('name', {message: getErrorMessage(error)}),
     }),
   );

@@ -22,8 +22,8 @@ export function InviteCodeCard({inviteCode, companyName}: InviteCodeCardProps): 
   const styles = useStyles();
   const {clipboard} = useAdapters();
   const isOnline = useIsOnline();
-  const sharing = useShareInviteCode(companyName);
-  const replacement = useReplaceInviteCode(role);
+  const shareMutation = useShareInviteCode(companyName);
+  const replaceMutation = useReplaceInviteCode(role);
 
   function handleCopy(): void {
     clipboard.copyText(code);
@@ -38,7 +38,7 @@ export function InviteCodeCard({inviteCode, companyName}: InviteCodeCardProps): 
       isDestructive: true,
     });
     if (isConfirmed) {
-      replacement.mutate();
+      replaceMutation.mutate();
     }
   }
 
@@ -61,8 +61,8 @@ export function InviteCodeCard({inviteCode, companyName}: InviteCodeCardProps): 
           variant="tonal"
           icon="share-variant-outline"
           label={inviteStrings.formatActionLabel(inviteStrings.share, role)}
-          isDisabled={sharing.isPending}
-          onPress={() => sharing.mutate(inviteCode)}
+          isDisabled={shareMutation.isPending}
+          onPress={() => shareMutation.mutate(inviteCode)}
         />
       </View>
       <View style={styles.footer}>
@@ -74,7 +74,7 @@ export function InviteCodeCard({inviteCode, companyName}: InviteCodeCardProps): 
           icon="refresh"
           label={inviteStrings.replace}
           accessibilityLabel={inviteStrings.formatActionLabel(inviteStrings.replace, role)}
-          isBusy={replacement.isPending}
+          isBusy={replaceMutation.isPending}
           isDisabled={!isOnline}
           onPress={handleReplace}
         />

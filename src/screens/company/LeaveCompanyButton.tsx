@@ -25,7 +25,7 @@ function describeDeparture(company: CompanySummary, successor: CompanyMember | n
 export function LeaveCompanyButton({company}: {company: CompanySummary}): ReactElement {
   const profile = useProfile();
   const isOnline = useIsOnline();
-  const departure = useLeaveCompany(company.name);
+  const leaveMutation = useLeaveCompany(company.name);
   const [isHandOverVisible, setIsHandOverVisible] = useState(false);
   const otherMembers = company.members.filter(member => member.id !== profile.id);
   const isHandOverRequired = otherMembers.length > 0 && isOnlyAdmin(company.members, profile.id);
@@ -39,7 +39,7 @@ export function LeaveCompanyButton({company}: {company: CompanySummary}): ReactE
       isDestructive: true,
     });
     if (isConfirmed) {
-      departure.mutate(successor?.id ?? null);
+      leaveMutation.mutate(successor?.id ?? null);
     }
   }
 
@@ -49,7 +49,7 @@ export function LeaveCompanyButton({company}: {company: CompanySummary}): ReactE
         variant="danger"
         icon="exit-to-app"
         label={leaveStrings.leave}
-        isBusy={departure.isPending}
+        isBusy={leaveMutation.isPending}
         isDisabled={!isOnline}
         onPress={() => (isHandOverRequired ? setIsHandOverVisible(true) : handleLeave(null))}
       />

@@ -1,7 +1,7 @@
 import {type CompanyMember, getMemberName} from '@pitchfolio/domain';
 import type {ReactElement} from 'react';
 import {Avatar, Row} from '../../components';
-import {memberStrings, roleLabels} from '../../constants/strings/company';
+import {memberStrings, ROLE_LABELS} from '../../constants/strings/company';
 import {useProfile} from '../../hooks/useProfile';
 import {RoleBadge} from './RoleBadge';
 
@@ -17,7 +17,7 @@ export function MemberRow({member, onPress}: MemberRowProps): ReactElement {
     <Row
       title={title}
       subtitle={name === member.email ? undefined : member.email}
-      accessibilityLabel={`${title}, ${roleLabels[member.role]}`}
+      accessibilityLabel={`${title}, ${ROLE_LABELS[member.role]}`}
       leading={<Avatar name={name} size={36} />}
       trailing={<RoleBadge role={member.role} />}
       hasChevron={Boolean(onPress)}

@@ -5,8 +5,8 @@ import {Banner, Button, ButtonRow, CheckMark, Row, Sheet} from '../../components
 import {
   companyStrings,
   memberStrings,
-  roleDescriptions,
-  roleLabels,
+  ROLE_DESCRIPTIONS,
+  ROLE_LABELS,
 } from '../../constants/strings/company';
 import {type IconName, spacing} from '../../constants/theme';
 import {useChangeMemberRole, useRemoveMember} from '../../hooks/company/useCompanyMutations';
@@ -98,8 +98,8 @@ export function MemberSheet({member, isOnlyAdmin, onClose}: MemberSheetProps): R
           key={option}
           role="radio"
           icon={ROLE_ICONS[option]}
-          title={roleLabels[option]}
-          subtitle={roleDescriptions[option]}
+          title={ROLE_LABELS[option]}
+          subtitle={ROLE_DESCRIPTIONS[option]}
           numberOfLines={0}
           isChecked={option === role}
           isDisabled={isLocked && option !== role}

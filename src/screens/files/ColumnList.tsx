@@ -1,46 +1,16 @@
 import {COLUMN_MEANINGS, type ContactColumn, setColumnMeaning} from '@pitchfolio/domain';
 import {type ReactElement, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Badge, Banner, Button, Card, OptionSheet, Row, SectionTitle, Text} from '../../components';
+import {Badge, Button, Card, OptionSheet, Row, SectionTitle, Text} from '../../components';
 import {COLUMN_MEANING_LABELS, contactFileStrings} from '../../constants/strings/files';
 import {spacing} from '../../constants/theme';
+import {joinParts} from '../../utils/formatText';
+import {nameColumns, type NamedColumn} from './nameColumns';
 
-const MAX_NAMED_COLUMN_COUNT = 6;
 const MEANING_OPTIONS = COLUMN_MEANINGS.map(value => ({
   value,
   label: COLUMN_MEANING_LABELS[value],
 }));
-
-interface NamedColumn extends ContactColumn {
-  index: number;
-  name: string;
-}
-
-function nameColumns(columns: ContactColumn[]): NamedColumn[] {
-  return columns.map((column, index) => ({
-    ...column,
-    index,
-    name: column.header || contactFileStrings.formatColumnName(index),
-  }));
-}
-
-/** Names the columns that hold values and will not be imported. */
-export function UnusedColumnsBanner({columns}: {columns: ContactColumn[]}): ReactElement | null {
-  const names = nameColumns(columns)
-    .filter(column => column.meaning === 'unused' && column.sampleValues.length > 0)
-    .map(column => column.name);
-  if (names.length === 0) {
-    return null;
-  }
-  return (
-    <Banner
-      message={contactFileStrings.formatUnusedColumns(
-        names.slice(0, MAX_NAMED_COLUMN_COUNT),
-        names.length - MAX_NAMED_COLUMN_COUNT,
-      )}
-    />
-  );
-}
 
 interface ColumnListProps {
   columns: ContactColumn[];
@@ -97,7 +67,7 @@ export function ColumnList({columns, onChange}: ColumnListProps): ReactElement {
         <OptionSheet
           isVisible
           title={contactFileStrings.formatColumnQuestion(selectedColumn.name)}
-          subtitle={selectedColumn.sampleValues.slice(0, 3).join(' · ')}
+          subtitle={joinParts(...selectedColumn.sampleValues.slice(0, 3))}
           options={MEANING_OPTIONS}
           value={selectedColumn.meaning}
           onSelect={meaning => onChange(setColumnMeaning(columns, selectedColumn.index, meaning))}

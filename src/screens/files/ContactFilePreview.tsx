@@ -11,10 +11,11 @@ import {Banner, Button, Screen, SectionTitle, SwitchRow, TopBar} from '../../com
 import {contactFileStrings} from '../../constants/strings/files';
 import type {FilePicker} from '../../hooks/files/useFilePicker';
 import {useRegionCode} from '../../hooks/useProfile';
-import {ColumnList, UnusedColumnsBanner} from './ColumnList';
+import {ColumnList} from './ColumnList';
 import {DraftCard} from './DraftCard';
 import {FileStrip} from './FileStrip';
 import {SkippedRows} from './SkippedRows';
+import {UnusedColumnsBanner} from './UnusedColumnsBanner';
 
 const PARSED_ROW_COUNT = 50;
 const CARD_COUNTS = {csv: 2, vcard: 5};

@@ -4,7 +4,7 @@ import {exportStrings} from '../../constants/strings/files';
 import {useAccountExport} from '../../hooks/files/useExports';
 
 export function ExportAccountRow(): ReactElement {
-  const {isRunning, progress, start} = useAccountExport();
+  const {isRunning, progress, startExport} = useAccountExport();
   const description = isRunning ? exportStrings.progressLabel : exportStrings.accountSubtitle;
   return (
     <Row
@@ -12,7 +12,7 @@ export function ExportAccountRow(): ReactElement {
       title={exportStrings.accountTitle}
       subtitle={progress ? <ProgressBar label={description} {...progress} /> : description}
       numberOfLines={0}
-      onPress={isRunning ? undefined : () => start()}
+      onPress={isRunning ? undefined : () => startExport()}
     />
   );
 }

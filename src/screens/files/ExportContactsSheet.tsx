@@ -25,7 +25,7 @@ function OpenExportSheet({listId, onClose}: ExportContactsSheetProps): ReactElem
   const [format, setFormat] = useState<ContactFileFormat>('csv');
   const title = useListName(listId).data ?? '';
   const {data: contactCount} = useOwnContactCount(listId);
-  const {isRunning, progress, start} = useContactExport();
+  const {isRunning, progress, startExport} = useContactExport();
 
   return (
     <Sheet
@@ -39,7 +39,7 @@ function OpenExportSheet({listId, onClose}: ExportContactsSheetProps): ReactElem
           label={contactCount ? exportStrings.formatExport(contactCount) : exportStrings.export}
           isDisabled={contactCount === 0}
           isBusy={isRunning}
-          onPress={() => start({format, title, listId}, onClose)}
+          onPress={() => startExport({format, title, listId}, onClose)}
         />
       }
       onClose={onClose}>

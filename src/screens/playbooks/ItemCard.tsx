@@ -9,9 +9,10 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {Badge, Card, Icon, IconButton, IconTile, Text, Touchable} from '../../components';
+import {SharePill} from '../../components/SharePill';
 import {ITEM_KINDS} from '../../constants/itemKinds';
 import {itemStrings, playbookStrings} from '../../constants/strings/playbooks';
-import {radius, sizes, spacing} from '../../constants/theme';
+import {sizes, spacing} from '../../constants/theme';
 import {createThemedStyles} from '../../hooks/useTheme';
 import {joinParts} from '../../utils/formatText';
 import {PLACEHOLDER_VALUES} from './placeholderValues';
@@ -41,7 +42,7 @@ export function ItemCard({
 
   return (
     <Card isPadded={false} style={styles.card}>
-      <Touchable onPress={onOpen} style={styles.face}>
+      <Touchable onPress={onOpen} style={styles.summary}>
         <View style={styles.header}>
           <IconTile icon={kind.icon} />
           <View style={styles.fill}>
@@ -92,12 +93,7 @@ export function ItemCard({
           aria-label={itemStrings.formatShare(title)}
           onPress={onShare}
           style={styles.target}>
-          <View style={styles.share}>
-            <Icon name="send-outline" size={18} />
-            <Text variant="compactStrong" color="primary">
-              {itemStrings.share}
-            </Text>
-          </View>
+          <SharePill />
         </Touchable>
       </View>
     </Card>
@@ -106,7 +102,12 @@ export function ItemCard({
 
 const useStyles = createThemedStyles(colors => ({
   card: {marginHorizontal: spacing.lg, marginBottom: spacing.md},
-  face: {gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: 14, paddingBottom: spacing.md},
+  summary: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: 14,
+    paddingBottom: spacing.md,
+  },
   header: {flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md},
   fill: {flex: 1},
   actions: {
@@ -127,13 +128,4 @@ const useStyles = createThemedStyles(colors => ({
     gap: 6,
   },
   linkText: {flexShrink: 1},
-  share: {
-    minHeight: 34,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    paddingHorizontal: spacing.md,
-    borderRadius: radius.card,
-    backgroundColor: colors.tint,
-  },
 }));

@@ -17,10 +17,10 @@ const ICONS_BY_INDUSTRY = new Map<string | null, IconName>([
 
 export function LoadPlaybookScreen({navigation}: StackScreenProps<'LoadPlaybook'>): ReactElement {
   const [selectedStarter, setSelectedStarter] = useState<StarterPlaybook | null>(null);
-  const loading = useLoadStarter();
+  const loadMutation = useLoadStarter();
 
   function addStarter(starter: StarterPlaybook): void {
-    loading.mutate(starter, {
+    loadMutation.mutate(starter, {
       onSuccess(playbook) {
         setSelectedStarter(null);
         navigation.replace('PlaybookDetail', {playbookId: playbook.id});
@@ -60,7 +60,7 @@ export function LoadPlaybookScreen({navigation}: StackScreenProps<'LoadPlaybook'
             <Button
               icon="plus"
               label={loadPlaybookStrings.addStarter}
-              isBusy={loading.isPending}
+              isBusy={loadMutation.isPending}
               onPress={() => addStarter(selectedStarter)}
             />
           }

@@ -5,7 +5,7 @@ import {itemStrings} from '../../constants/strings/playbooks';
 import {radius, spacing} from '../../constants/theme';
 import {createThemedStyles} from '../../hooks/useTheme';
 
-interface MessageBubbleProps {
+export interface MessageBubbleProps {
   subject: string | null;
   text: string;
   /** Underlined where it occurs in `text`. */

@@ -1,7 +1,14 @@
 import type {Playbook} from '@pitchfolio/domain';
 import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, useState} from 'react';
-import {Button, EmptyState, QueryState, Screen, TopBar} from '../../components';
+import {
+  Button,
+  EmptyState,
+  QueryState,
+  RecordFallbackScreen,
+  Screen,
+  TopBar,
+} from '../../components';
 import {itemStrings, playbookStrings} from '../../constants/strings/playbooks';
 import {usePlaybook, usePlaybookItems} from '../../hooks/playbooks/usePlaybooks';
 import {useProfile} from '../../hooks/useProfile';
@@ -16,19 +23,13 @@ export function PlaybookDetailScreen({route}: StackScreenProps<'PlaybookDetail'>
     return <PlaybookDetail playbook={playbookQuery.data} />;
   }
   return (
-    <Screen topBar={<TopBar title={playbookStrings.fallbackTitle} />}>
-      <QueryState
-        query={playbookQuery}
-        empty={
-          <EmptyState
-            icon="book-off-outline"
-            title={playbookStrings.missingTitle}
-            message={playbookStrings.missingMessage}
-          />
-        }>
-        {() => null}
-      </QueryState>
-    </Screen>
+    <RecordFallbackScreen
+      title={playbookStrings.fallbackTitle}
+      query={playbookQuery}
+      missingIcon="book-off-outline"
+      missingTitle={playbookStrings.missingTitle}
+      missingMessage={playbookStrings.missingMessage}
+    />
   );
 }
 

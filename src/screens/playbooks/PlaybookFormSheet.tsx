@@ -40,7 +40,7 @@ export function PlaybookFormSheet({
       title={labels.title}
       subtitle={isPublishing ? playbookStrings.publishCopyDescription : undefined}
       isDirty={form.isDirty}
-      footer={<Button label={labels.submit} isBusy={form.isSaving} onPress={form.submit} />}
+      footer={<Button label={labels.submit} isBusy={form.isSaving} onPress={form.submitForm} />}
       onClose={onClose}>
       <PlaybookFields
         control={form.control}

@@ -1,25 +1,21 @@
 import {
   buildMergeValues,
   composeMessage,
-  getDisplayName,
   isMediaRequired,
   measureSms,
-  MERGE_FIELD_LABELS,
   normalizeMediaUrl,
 } from '@pitchfolio/domain';
-import {type ReactElement, useMemo, useState} from 'react';
+import {type ReactElement, useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {
   Button,
   ButtonRow,
-  FieldFrame,
   FormTextField,
   type IconAction,
   Screen,
   SelectorStrip,
   TopBar,
 } from '../../components';
-import {ContactPickerSheet} from '../../components/ContactPickerSheet';
 import {commonStrings} from '../../constants/strings/common';
 import {itemStrings, playbookStrings} from '../../constants/strings/playbooks';
 import {formatSmsLength} from '../../constants/strings/sharing';
@@ -32,7 +28,8 @@ import {useProfile} from '../../hooks/useProfile';
 import type {StackScreenProps} from '../../navigation/types';
 import {ItemKindStrip} from './ItemKindStrip';
 import {ItemTextFields} from './ItemTextFields';
-import {MessageBubble} from './MessageBubble';
+import {MediaLinkField} from './MediaLinkField';
+import {MessagePreview} from './MessagePreview';
 import {PLACEHOLDER_VALUES} from './placeholderValues';
 import {UnknownFieldsBanner} from './UnknownFieldsBanner';
 
@@ -46,7 +43,6 @@ export function PlaybookItemEditorScreen({
   const {control, values, ...form} = useItemForm(playbookId, item);
   const {deleteItem} = useItemCommands();
   const [contact, setContact] = usePreviewContact(playbook?.industry ?? null);
-  const [isPickerVisible, setIsPickerVisible] = useState(false);
 
   const mediaUrl = normalizeMediaUrl(values.mediaUrl ?? '');
   const mergeValues = contact ? buildMergeValues(contact, profile, mediaUrl) : PLACEHOLDER_VALUES;
@@ -55,13 +51,12 @@ export function PlaybookItemEditorScreen({
     {...mergeValues, mediaUrl: mediaUrl ?? PLACEHOLDER_VALUES.mediaUrl},
   );
   const smsLength = useMemo(() => formatSmsLength(measureSms(message.text)), [message.text]);
-  const emptyField = message.emptyFields.at(0);
   const actions: IconAction[] = item
     ? [
         {
           icon: 'trash-can-outline',
           label: itemStrings.delete,
-          onPress: () => deleteItem(item, form.close),
+          onPress: () => deleteItem(item, form.closeEditor),
         },
       ]
     : [];
@@ -73,7 +68,7 @@ export function PlaybookItemEditorScreen({
       footer={
         <ButtonRow>
           <Button variant="tonal" label={commonStrings.cancel} onPress={navigation.goBack} />
-          <Button label={commonStrings.save} isBusy={form.isSaving} onPress={form.submit} />
+          <Button label={commonStrings.save} isBusy={form.isSaving} onPress={form.submitForm} />
         </ButtonRow>
       }>
       {/* The strips scroll: pinned, they would leave a small phone no room above its keyboard. */}
@@ -96,52 +91,24 @@ export function PlaybookItemEditorScreen({
         />
         <ItemTextFields control={control} smsLength={smsLength} onFocusField={form.focusField} />
         <UnknownFieldsBanner unknownFields={message.unknownFields} />
-        <FormTextField
+        <MediaLinkField
           control={control}
           name="mediaUrl"
-          label={itemStrings.link}
           hint={
             !values.mediaUrl &&
             (isMediaRequired(values.kind) ? itemStrings.linkNeeded : commonStrings.optional)
           }
-          placeholder={itemStrings.linkPlaceholder}
-          inputMode="url"
-          autoCapitalize="none"
-          autoComplete="url"
-          autoCorrect={false}
-          returnKeyType="done"
         />
-        <FieldFrame
-          helperText={
-            emptyField && itemStrings.formatEmptyField(MERGE_FIELD_LABELS[emptyField], emptyField)
-          }
-          label={
-            contact ? itemStrings.formatPreviewTitle(getDisplayName(contact)) : itemStrings.preview
-          }
-          hint={
-            contact && (
-              <Button
-                variant="text"
-                label={itemStrings.changeContact}
-                accessibilityLabel={itemStrings.choosePreviewContact}
-                onPress={() => setIsPickerVisible(true)}
-              />
-            )
-          }>
-          <MessageBubble
-            subject={values.subject && message.subject}
-            text={message.text}
-            mediaUrl={mediaUrl}
-          />
-        </FieldFrame>
+        <MessagePreview
+          subject={values.subject && message.subject}
+          text={message.text}
+          mediaUrl={mediaUrl}
+          emptyField={message.emptyFields.at(0)}
+          contact={contact}
+          preferredIndustry={playbook?.industry}
+          onSelectContact={setContact}
+        />
       </View>
-      <ContactPickerSheet
-        isVisible={isPickerVisible}
-        title={itemStrings.choosePreviewContact}
-        preferredIndustry={playbook?.industry}
-        onSelect={setContact}
-        onClose={() => setIsPickerVisible(false)}
-      />
     </Screen>
   );
 }

@@ -7,15 +7,15 @@ import {spacing} from '../../constants/theme';
 import {useAccountEmail} from '../../hooks/auth/useAccountEmail';
 import {useDeleteAccount} from '../../hooks/auth/useDeleteAccount';
 import {getErrorMessage} from '../../hooks/useServiceMutation';
-import {requestConfirmation} from '../../store/confirmations';
+import {confirmDeletion} from '../../store/confirmations';
 import {ExportAccountRow} from '../files/ExportAccountRow';
 
 export function DeleteAccountScreen(): ReactElement {
   const email = useAccountEmail();
   const deletion = useDeleteAccount();
 
-  async function confirmDeletion(): Promise<void> {
-    if (await requestConfirmation({...settingsStrings.deleteConfirmation, isDestructive: true})) {
+  async function handleDelete(): Promise<void> {
+    if (await confirmDeletion(settingsStrings.deleteTitle, settingsStrings.deleteMessage)) {
       deletion.mutate();
     }
   }
@@ -32,7 +32,7 @@ export function DeleteAccountScreen(): ReactElement {
             icon="delete-outline"
             label={settingsStrings.confirmDeletion}
             isBusy={deletion.isPending}
-            onPress={confirmDeletion}
+            onPress={handleDelete}
           />
         </>
       }>

@@ -5,9 +5,9 @@ import {useForm} from 'react-hook-form';
 import {Button, FormTextField, Sheet} from '../../components';
 import {commonStrings} from '../../constants/strings/common';
 import {composerStrings} from '../../constants/strings/sharing';
+import {getShortName} from '../../hooks/sharing/getShortName';
 import {useAddContactAddress} from '../../hooks/sharing/useShareMutations';
 import {useRegionCode} from '../../hooks/useProfile';
-import {getShortName} from './recipientName';
 
 interface AddAddressSheetProps {
   contact: Contact;

@@ -2,12 +2,13 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {type PlaybookItem, shareLinkFormSchema} from '@pitchfolio/domain';
 import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
-import {Button, FormTextField, Sheet} from '../../components';
+import {Button, Sheet} from '../../components';
 import {commonStrings} from '../../constants/strings/common';
 import {composerStrings} from '../../constants/strings/sharing';
 import type {DraftControl} from '../../hooks/sharing/useShareDraft';
 import {useSaveItemLink} from '../../hooks/sharing/useShareMutations';
 import {useProfile} from '../../hooks/useProfile';
+import {MediaLinkField} from '../playbooks/MediaLinkField';
 
 interface AddLinkSheetProps {
   item: PlaybookItem;
@@ -18,8 +19,12 @@ interface AddLinkSheetProps {
 /** Asks for an item's missing link. The user's own item keeps it. */
 export function AddLinkSheet({item, draft, onClose}: AddLinkSheetProps): ReactElement {
   const isOwnItem = item.ownerId === useProfile().id;
+  const typedUrl = draft.message?.mediaUrl ?? '';
   const saveItemLink = useSaveItemLink();
-  const form = useForm({resolver: zodResolver(shareLinkFormSchema), defaultValues: {mediaUrl: ''}});
+  const form = useForm({
+    resolver: zodResolver(shareLinkFormSchema),
+    defaultValues: {mediaUrl: typedUrl},
+  });
   const submitForm = form.handleSubmit(({mediaUrl}) => {
     draft.editMessage({mediaUrl});
     if (isOwnItem) {
@@ -31,22 +36,15 @@ export function AddLinkSheet({item, draft, onClose}: AddLinkSheetProps): ReactEl
   return (
     <Sheet
       isVisible
-      title={composerStrings.addLink}
+      title={typedUrl ? composerStrings.changeLink : composerStrings.addLink}
       subtitle={isOwnItem ? composerStrings.linkSavedToItem : composerStrings.linkForThisShare}
       isDirty={form.formState.isDirty}
       footer={<Button label={commonStrings.save} onPress={submitForm} />}
       onClose={onClose}>
-      <FormTextField
+      <MediaLinkField
         control={form.control}
         name="mediaUrl"
-        label={composerStrings.link}
-        placeholder={composerStrings.linkPlaceholder}
-        keyboardType="url"
-        autoComplete="url"
-        autoCapitalize="none"
-        autoCorrect={false}
         autoFocus
-        returnKeyType="done"
         onSubmitEditing={submitForm}
       />
     </Sheet>

@@ -9,12 +9,12 @@ import {Badge, Button, OptionSheet, SelectField, type SheetOption} from '../../c
 import {cardStrings} from '../../constants/strings/contacts';
 import {composerStrings} from '../../constants/strings/sharing';
 import type {ComposerData} from '../../hooks/sharing/useComposerData';
+import type {SendForm} from '../../hooks/sharing/useSendForm';
 import type {DraftControl} from '../../hooks/sharing/useShareDraft';
 import {useProfile, useRegionCode} from '../../hooks/useProfile';
 import {joinParts} from '../../utils/formatText';
 import {EmailBadge} from '../contacts/EmailBadge';
 import {AddAddressSheet} from './AddAddressSheet';
-import type {SendForm} from './useSendForm';
 
 interface AddressFieldProps {
   data: ComposerData;

@@ -5,19 +5,19 @@ import {StyleSheet} from 'react-native';
 import {Banner, EmptyState, Screen, SegmentedControl, TopBar} from '../../components';
 import {CHANNEL_LABELS, composerStrings} from '../../constants/strings/sharing';
 import {spacing} from '../../constants/theme';
+import {getShortName} from '../../hooks/sharing/getShortName';
 import type {ComposerData} from '../../hooks/sharing/useComposerData';
+import {useSendForm} from '../../hooks/sharing/useSendForm';
 import {type ComposerStart, useShareDraft} from '../../hooks/sharing/useShareDraft';
 import {useIsKeyboardVisible} from '../../hooks/useIsKeyboardVisible';
 import {AddLinkSheet} from './AddLinkSheet';
 import {AddressField} from './AddressField';
 import {ComposerFooter} from './ComposerFooter';
 import {ComposerStrips} from './ComposerStrips';
-import {ItemList} from './ItemList';
+import {ItemPicker} from './ItemPicker';
 import {MessageExtras} from './MessageExtras';
 import {MessageFields} from './MessageFields';
-import {getShortName} from './recipientName';
 import {RestoredDraftBanner} from './RestoredDraftBanner';
-import {useSendForm} from './useSendForm';
 
 const CHANNEL_OPTIONS = (['sms', 'email'] as const).map(value => ({
   value,
@@ -69,7 +69,7 @@ export function Composer({data, start}: ComposerProps): ReactElement {
     return (
       <Screen topBar={topBar} strips={strips} isPadded={false}>
         {playbook ? (
-          <ItemList items={playbook.items} pastShares={pastShares} onSelect={draft.selectItem} />
+          <ItemPicker playbook={playbook} pastShares={pastShares} onSelect={draft.selectItem} />
         ) : (
           <EmptyState
             icon="book-open-page-variant-outline"

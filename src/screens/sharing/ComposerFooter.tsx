@@ -5,9 +5,9 @@ import {Button, SwitchRow} from '../../components';
 import {composerStrings} from '../../constants/strings/sharing';
 import {spacing} from '../../constants/theme';
 import type {ComposerData} from '../../hooks/sharing/useComposerData';
+import type {SendForm} from '../../hooks/sharing/useSendForm';
 import {useCurrentMinute} from '../../hooks/useCurrentMinute';
 import {formatDateTime} from '../../utils/formatTime';
-import type {SendForm} from './useSendForm';
 
 interface ComposerFooterProps {
   data: ComposerData;

@@ -2,11 +2,13 @@ import type {PlaybookItem, PlaybookWithItems} from '@pitchfolio/domain';
 import {type ReactElement, useState} from 'react';
 import {Badge, OptionSheet, SectionTitle, SelectorStrip, Sheet} from '../../components';
 import {ITEM_KINDS} from '../../constants/itemKinds';
+import {industryStrings} from '../../constants/strings/industries';
+import {playbookStrings} from '../../constants/strings/playbooks';
 import {composerStrings} from '../../constants/strings/sharing';
 import type {ComposerData} from '../../hooks/sharing/useComposerData';
 import type {DraftControl} from '../../hooks/sharing/useShareDraft';
-import {formatCount, joinParts} from '../../utils/formatText';
-import {ItemList} from './ItemList';
+import {joinParts} from '../../utils/formatText';
+import {ItemPicker} from './ItemPicker';
 
 const PLAYBOOK_ICON = 'book-open-page-variant-outline';
 
@@ -70,8 +72,8 @@ export function ComposerStrips({
           label: name,
           icon: PLAYBOOK_ICON,
           description: joinParts(
-            formatCount(items.length, 'item'),
-            industry ?? composerStrings.allIndustries,
+            playbookStrings.formatItemCount(items.length),
+            industry ?? industryStrings.all,
           ),
           trailing: companyId && <Badge tone="warning" label={composerStrings.companyPlaybook} />,
         }))}
@@ -85,8 +87,8 @@ export function ComposerStrips({
         subtitle={playbook.name}
         isPadded={false}
         onClose={closeItemSheet}>
-        <ItemList
-          items={playbook.items}
+        <ItemPicker
+          playbook={playbook}
           pastShares={data.pastShares}
           selectedItemId={item?.id}
           onSelect={selectItem}

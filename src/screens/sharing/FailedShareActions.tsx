@@ -4,6 +4,7 @@ import type {ReactElement} from 'react';
 import {Button, ButtonRow} from '../../components';
 import {shareStatusStrings} from '../../constants/strings/shareStatus';
 import {confirmBouncedAddress} from '../../hooks/sharing/confirmBouncedAddress';
+import type {ComposerStart} from '../../hooks/sharing/useShareDraft';
 import {useDismissShareFailure, useRetryShare} from '../../hooks/sharing/useShareMutations';
 import type {ShareDetails} from '../../hooks/sharing/useShareRecords';
 import {requestConfirmation} from '../../store/confirmations';
@@ -24,6 +25,15 @@ async function confirmRetry(share: Share): Promise<boolean> {
   }
 }
 
+/** Keeps the share's address unless it caused the failure; the composer then picks the best one. */
+function buildComposerStart(share: Share): ComposerStart {
+  return {
+    itemId: share.itemId,
+    edits: {subject: share.subject ?? undefined, text: share.finalText},
+    emailAddress: share.failureReason === 'addressFailure' ? undefined : share.address,
+  };
+}
+
 export function FailedShareActions({details, contactId}: FailedShareActionsProps): ReactElement {
   const {share} = details;
   const navigation = useNavigation();
@@ -36,10 +46,12 @@ export function FailedShareActions({details, contactId}: FailedShareActionsProps
     }
   }
 
-  function openInComposer(): void {
-    dismissFailure.mutate(share.id);
-    const edits = {subject: share.subject ?? undefined, text: share.finalText};
-    navigation.navigate('ShareComposer', {contactId, itemId: share.itemId, edits});
+  async function openInComposer(): Promise<void> {
+    // The composer asks about a bounced address itself, but does not know of an unconfirmed email.
+    if (share.failureReason !== 'unknownOutcome' || (await confirmRetry(share))) {
+      dismissFailure.mutate(share.id);
+      navigation.navigate('ShareComposer', {contactId, ...buildComposerStart(share)});
+    }
   }
 
   return (

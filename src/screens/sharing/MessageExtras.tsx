@@ -8,17 +8,17 @@ import {
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Banner, Button, Card, Checkbox, Icon, Row} from '../../components';
+import {Banner, Button, Card, Checkbox, Icon, IconButton, Row} from '../../components';
 import {ITEM_KINDS} from '../../constants/itemKinds';
 import {composerStrings} from '../../constants/strings/sharing';
 import {spacing} from '../../constants/theme';
+import {describeUnfilledFields} from '../../hooks/sharing/describeUnfilledFields';
+import {getShortName} from '../../hooks/sharing/getShortName';
 import type {ComposerData} from '../../hooks/sharing/useComposerData';
+import type {SendForm} from '../../hooks/sharing/useSendForm';
 import {useCurrentMinute} from '../../hooks/useCurrentMinute';
 import {formatDate} from '../../utils/formatTime';
-import {describeUnfilledFields} from './messageWarning';
-import {getShortName} from './recipientName';
 import {useCopyTextAction} from './useCopyTextAction';
-import type {SendForm} from './useSendForm';
 
 interface MessageExtrasProps {
   data: ComposerData;
@@ -42,6 +42,7 @@ export function MessageExtras({data, message, channel, form}: MessageExtrasProps
   const kind = ITEM_KINDS[item.kind];
   const warning = describeUnfilledFields(message);
   const earlierShare = data.pastShares.find(share => share.itemId === item.id);
+  const openLinkSheet = (): void => form.setOpenSheet('addLink');
 
   return (
     <>
@@ -56,7 +57,7 @@ export function MessageExtras({data, message, channel, form}: MessageExtrasProps
         <Banner
           icon="link-variant-plus"
           message={composerStrings.formatLinkMissing(kind.label)}
-          action={{label: composerStrings.addLink, onPress: () => form.setOpenSheet('addLink')}}
+          action={{label: composerStrings.addLink, onPress: openLinkSheet}}
         />
       )}
       {mediaUrl !== null && (
@@ -67,6 +68,16 @@ export function MessageExtras({data, message, channel, form}: MessageExtrasProps
             title={kind.label}
             subtitle={formatMediaUrl(mediaUrl)}
             trailing={<Icon name="open-in-new" size={20} color="textSecondary" />}
+            trailingControl={
+              item.mediaUrl === null && (
+                <IconButton
+                  variant="tonal"
+                  icon="pencil-outline"
+                  label={composerStrings.changeLink}
+                  onPress={openLinkSheet}
+                />
+              )
+            }
             hasDivider={false}
             onPress={() => navigation.navigate('MediaViewer', {url: mediaUrl, title: item.title})}
           />

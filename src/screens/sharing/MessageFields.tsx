@@ -4,9 +4,9 @@ import {Banner, TextField} from '../../components';
 import {aiStrings, composerStrings, formatSmsLength} from '../../constants/strings/sharing';
 import type {ComposerData} from '../../hooks/sharing/useComposerData';
 import {useRewrite} from '../../hooks/sharing/useRewrite';
+import type {SendErrors} from '../../hooks/sharing/useSendForm';
 import type {DraftControl} from '../../hooks/sharing/useShareDraft';
 import {PersonaliseButton} from './PersonaliseButton';
-import type {SendErrors} from './useSendForm';
 
 interface MessageFieldsProps {
   data: ComposerData;
@@ -37,18 +37,18 @@ export function MessageFields({data, draft, message, errors}: MessageFieldsProps
           onChangeText={subject => draft.editMessage({subject})}
         />
       )}
-      {rewrite.outcome?.isApplied === true && (
+      {rewrite.canUndo && (
         <Banner
           icon="creation-outline"
           message={aiStrings.rewritten}
           action={{label: aiStrings.undo, onPress: rewrite.undoRewrite}}
         />
       )}
-      {rewrite.outcome?.isApplied === false && (
+      {rewrite.failureMessage !== null && (
         <Banner
           tone="warning"
-          message={rewrite.outcome.reason}
-          onDismiss={rewrite.dismissOutcome}
+          message={rewrite.failureMessage}
+          onDismiss={rewrite.dismissFailure}
         />
       )}
       <TextField

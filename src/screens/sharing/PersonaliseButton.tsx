@@ -5,12 +5,12 @@ import {Button, Row, Sheet, SwitchRow, Text} from '../../components';
 import {aiStrings} from '../../constants/strings/sharing';
 import {type IconName, spacing} from '../../constants/theme';
 import {useUpdateProfile} from '../../hooks/profile/useUpdateProfile';
+import {getShortName} from '../../hooks/sharing/getShortName';
 import type {ComposerData} from '../../hooks/sharing/useComposerData';
 import type {RewriteControl} from '../../hooks/sharing/useRewrite';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useProfile} from '../../hooks/useProfile';
 import {requestConfirmation} from '../../store/confirmations';
-import {getShortName} from './recipientName';
 
 const TONE_ICONS: Record<RewriteTone, IconName> = {
   warmer: 'hand-heart-outline',
@@ -89,7 +89,13 @@ export function PersonaliseButton({data, rewrite}: PersonaliseButtonProps): Reac
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  row: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
   // The touch target extends into the gap above the label row, which keeps its height.
   button: {marginTop: -20, paddingTop: 20, marginBottom: -spacing.xs},
 });

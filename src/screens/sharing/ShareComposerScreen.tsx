@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {EmptyState, QueryState, Screen, TopBar} from '../../components';
+import {RecordFallbackScreen} from '../../components';
 import {composerStrings} from '../../constants/strings/sharing';
 import {useComposerData} from '../../hooks/sharing/useComposerData';
 import type {StackScreenProps} from '../../navigation/types';
@@ -8,21 +8,15 @@ import {Composer} from './Composer';
 export function ShareComposerScreen({route}: StackScreenProps<'ShareComposer'>): ReactElement {
   const query = useComposerData(route.params.contactId);
   if (query.data) {
-    return <Composer data={query.data} start={route.params} />;
+    return <Composer key={route.params.contactId} data={query.data} start={route.params} />;
   }
-
-  const missingContactState = (
-    <EmptyState
-      icon="account-off-outline"
-      title={composerStrings.missingContactTitle}
-      message={composerStrings.missingContactMessage}
-    />
-  );
   return (
-    <Screen topBar={<TopBar title={composerStrings.title} />}>
-      <QueryState query={query} empty={missingContactState}>
-        {() => null}
-      </QueryState>
-    </Screen>
+    <RecordFallbackScreen
+      title={composerStrings.title}
+      query={query}
+      missingIcon="account-off-outline"
+      missingTitle={composerStrings.missingContactTitle}
+      missingMessage={composerStrings.missingContactMessage}
+    />
   );
 }

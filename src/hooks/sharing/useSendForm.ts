@@ -3,20 +3,16 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {shareStatusStrings} from '../../constants/strings/shareStatus';
 import {composerStrings} from '../../constants/strings/sharing';
-import {confirmBouncedAddress} from '../../hooks/sharing/confirmBouncedAddress';
-import type {ComposerData} from '../../hooks/sharing/useComposerData';
-import {useQueueWaitReason} from '../../hooks/sharing/useQueueWaitReason';
-import type {DraftControl} from '../../hooks/sharing/useShareDraft';
-import {
-  type ShareRequest,
-  useSetIsCopyRequested,
-  useShareMessage,
-} from '../../hooks/sharing/useShareMutations';
 import {requestConfirmation} from '../../store/confirmations';
 import {showToast} from '../../store/toasts';
 import {createId} from '../../utils/ids';
-import {describeUnfilledFields} from './messageWarning';
-import {getShortName} from './recipientName';
+import {confirmBouncedAddress} from './confirmBouncedAddress';
+import {describeUnfilledFields} from './describeUnfilledFields';
+import {getShortName} from './getShortName';
+import type {ComposerData} from './useComposerData';
+import {useQueueWaitReason} from './useQueueWaitReason';
+import type {DraftControl} from './useShareDraft';
+import {type ShareRequest, useSetIsCopyRequested, useShareMessage} from './useShareMutations';
 
 type FormSheet = 'address' | 'addAddress' | 'addLink' | null;
 
@@ -111,8 +107,17 @@ export function useSendForm(data: ComposerData, draft: DraftControl): SendForm {
     const isAddressConfirmed = !isBounced || (await confirmBouncedAddress(address));
     if (isAddressConfirmed && (await confirmUnfilledFields(message))) {
       const {item, subject, finalText} = message;
-      const content = {item, subject, finalText};
-      const request = {shareId, contactId, channel, address, ...content, isCopyRequested, followUp};
+      const request = {
+        shareId,
+        contactId,
+        channel,
+        address,
+        item,
+        subject,
+        finalText,
+        isCopyRequested,
+        followUp,
+      };
       await new Promise(resolve =>
         shareMessage.mutate(request, {onSuccess: closeComposer, onSettled: resolve}),
       );

@@ -1,14 +1,23 @@
-import {findNextItem, isSharePending, type PastShare, type PlaybookItem} from '@pitchfolio/domain';
+import {
+  findNextItem,
+  isSharePending,
+  type PastShare,
+  type PlaybookItem,
+  type PlaybookWithItems,
+} from '@pitchfolio/domain';
+import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {Badge, EmptyState, Icon, Row} from '../../components';
 import {ITEM_KINDS} from '../../constants/itemKinds';
+import {itemStrings} from '../../constants/strings/playbooks';
 import {composerStrings} from '../../constants/strings/sharing';
 import {useCurrentMinute} from '../../hooks/useCurrentMinute';
+import {useProfile} from '../../hooks/useProfile';
 import {joinParts} from '../../utils/formatText';
 import {formatDate} from '../../utils/formatTime';
 
-interface ItemListProps {
-  items: PlaybookItem[];
+interface ItemPickerProps {
+  playbook: PlaybookWithItems;
   pastShares: PastShare[];
   selectedItemId?: string;
   onSelect(item: PlaybookItem): void;
@@ -21,14 +30,28 @@ function describeLastShare(share: PastShare, now: number): string {
 }
 
 /** A playbook's items, each with the date on which the contact last received it. */
-export function ItemList({items, pastShares, selectedItemId, onSelect}: ItemListProps): ReactNode {
+export function ItemPicker({
+  playbook,
+  pastShares,
+  selectedItemId,
+  onSelect,
+}: ItemPickerProps): ReactNode {
+  const {items} = playbook;
+  const navigation = useNavigation();
   const now = useCurrentMinute();
+  const isEditable = useProfile().id === playbook.ownerId;
+
   if (items.length === 0) {
+    const addAction = {
+      label: itemStrings.add,
+      onPress: () => navigation.navigate('PlaybookItemEditor', {playbookId: playbook.id}),
+    };
     return (
       <EmptyState
         icon="message-text-outline"
         title={composerStrings.noItemsTitle}
-        message={composerStrings.noItemsMessage}
+        message={isEditable ? composerStrings.noItemsMessage : itemStrings.readOnlyEmptyMessage}
+        action={isEditable ? addAction : undefined}
       />
     );
   }
