@@ -2,7 +2,7 @@ import {screen, waitFor} from '@testing-library/react-native';
 import {addListMembers} from '../../src/services/lists/listMembers';
 import {createList} from '../../src/services/lists/lists';
 import {openTab, pressButton, pressControl, renderApp, typeText} from '../support/renderApp';
-import {insertTestContact} from '../support/testContext';
+import {buildTestPhone, insertTestContact} from '../support/testContext';
 
 /** Ana and Ben are in the list "Key accounts". Cy and Di are not. */
 function renderAppWithList() {
@@ -46,6 +46,16 @@ it('shows an added contact as a card and in the Recent list (check 1)', async ()
   await openList(/Added or active/);
   await screen.findByRole('heading', {name: 'Recent'});
   await expectCards(['Daniel Okafor']);
+});
+
+it('shows the invalid number on a card in Needs fixing, although it has a valid one', async () => {
+  const phones = [buildTestPhone('415 555 0132'), buildTestPhone('555-01')];
+  await renderApp({prepare: client => insertTestContact(client, {phones})});
+
+  await openList(/Needs fixing/);
+
+  expect(await screen.findByText('555-01')).toBeOnTheScreen();
+  expect(screen.getByText('Not a valid number')).toBeOnTheScreen();
 });
 
 it('creates a list and adds several members at once', async () => {

@@ -1,4 +1,5 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {confirmDiscard, resolveConfirmation} from '../store/confirmations';
 import {Button} from './Button';
 
 it('ignores presses until the promise from onPress settles', async () => {
@@ -15,6 +16,15 @@ it('ignores presses until the promise from onPress settles', async () => {
   await act(async () => resolveRequest());
   fireEvent.press(screen.getByRole('button', {name: 'Save', busy: false}));
   expect(handlePress).toHaveBeenCalledTimes(2);
+});
+
+it('is not busy while its request waits for a confirmation', async () => {
+  render(<Button label="Discard" onPress={confirmDiscard} />);
+
+  fireEvent.press(screen.getByRole('button', {name: 'Discard'}));
+
+  expect(screen.getByRole('button', {name: 'Discard'})).not.toBeBusy();
+  await act(async () => resolveConfirmation(false));
 });
 
 it.each([{isBusy: true}, {isDisabled: true}])('ignores a press with %j', props => {

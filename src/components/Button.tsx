@@ -2,6 +2,7 @@ import {useRef, useState, type ReactElement} from 'react';
 import {ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle} from 'react-native';
 import {radius, sizes, spacing, type ColorName} from '../constants/theme';
 import {useTheme} from '../hooks/useTheme';
+import {useConfirmationStore} from '../store/confirmations';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
@@ -48,6 +49,8 @@ export function Button({
   const [isPending, setIsPending] = useState(false);
   // A second tap can arrive before the isPending state has rendered.
   const isPendingRef = useRef(false);
+  // While a confirmation is open, the request is waiting for the user rather than running.
+  const isRunning = useConfirmationStore(state => (isBusy || isPending) && !state.pending);
 
   function updatePending(value: boolean): void {
     isPendingRef.current = value;
@@ -68,7 +71,7 @@ export function Button({
   return (
     <Touchable
       aria-label={accessibilityLabel}
-      aria-busy={isBusy || isPending}
+      aria-busy={isRunning}
       disabled={isDisabled}
       onPress={handlePress}
       style={[
@@ -77,7 +80,7 @@ export function Button({
         background ? {backgroundColor: colors[background]} : styles.text,
         style,
       ]}>
-      {isBusy || isPending ? (
+      {isRunning ? (
         <ActivityIndicator size="small" color={colors[foreground]} aria-hidden />
       ) : (
         icon && <Icon name={icon} size={18} color={foreground} />

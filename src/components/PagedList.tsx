@@ -2,7 +2,7 @@ import {useScrollToTop} from '@react-navigation/native';
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import type {UseInfiniteQueryResult} from '@tanstack/react-query';
 import {useEffect, useRef, type ReactElement} from 'react';
-import {Keyboard} from 'react-native';
+import {Keyboard, StyleSheet} from 'react-native';
 import {spacing} from '../constants/theme';
 import {ErrorState} from './ErrorState';
 import {QueryState} from './QueryState';
@@ -55,7 +55,7 @@ export function PagedList<Item>({
       maintainVisibleContentPosition={{disabled: true}}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}
-      contentContainerStyle={CONTENT_STYLE}
+      contentContainerStyle={items.length > 0 ? styles.content : styles.emptyContent}
       ListHeaderComponent={header}
       ListEmptyComponent={<QueryState query={query}>{() => empty}</QueryState>}
       ListFooterComponent={
@@ -65,4 +65,7 @@ export function PagedList<Item>({
   );
 }
 
-const CONTENT_STYLE = {paddingBottom: spacing.lg};
+const styles = StyleSheet.create({
+  content: {paddingBottom: spacing.lg},
+  emptyContent: {flexGrow: 1},
+});

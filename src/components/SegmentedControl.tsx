@@ -55,7 +55,7 @@ const useStyles = createThemedStyles(colors => ({
   },
   selected: {
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.selectedBorder,
     backgroundColor: colors.surface,
     boxShadow: shadows.low,
   },

@@ -26,7 +26,7 @@ export function SelectorStrip({
   const content = (
     <>
       <Icon name={icon} size={20} />
-      <Text variant="compactStrong" numberOfLines={1} style={styles.label}>
+      <Text variant="compactStrong" numberOfLines={onPress ? 1 : 2} style={styles.label}>
         {label}
       </Text>
       {trailing}

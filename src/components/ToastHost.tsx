@@ -2,12 +2,14 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfig} from 'react-native-toast-message';
+import {commonStrings} from '../constants/strings/common';
 import {radius, shadows, sizes, spacing} from '../constants/theme';
 import {createThemedStyles} from '../hooks/useTheme';
 import type {ToastMessage} from '../store/toasts';
 import {Button} from './Button';
 import {Icon} from './Icon';
 import {Text} from './Text';
+import {Touchable} from './Touchable';
 
 const TONE_ICONS = {
   success: {name: 'check-circle', color: 'success'},
@@ -19,7 +21,7 @@ const toastConfig: ToastConfig = {
   message: ({props, isVisible}) => <ToastCard {...props} isVisible={isVisible} />,
 };
 
-/** Shows toasts under the top bar, clear of the keyboard and of pinned actions. */
+/** Shows toasts under the top bar, clear of the keyboard and of pinned actions. A tap hides one. */
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
   return (
@@ -40,10 +42,16 @@ function ToastCard({
   }
   return (
     <View aria-hidden={!isVisible} style={[styles.toast, !isVisible && styles.hidden]}>
-      <Icon {...TONE_ICONS[tone]} />
-      <Text variant="compact" style={styles.message}>
-        {message}
-      </Text>
+      <Touchable
+        role="alert"
+        accessibilityHint={commonStrings.dismiss}
+        onPress={Toast.hide}
+        style={styles.content}>
+        <Icon {...TONE_ICONS[tone]} />
+        <Text variant="compact" style={styles.message}>
+          {message}
+        </Text>
+      </Touchable>
       {action && (
         <Button
           variant="text"
@@ -74,5 +82,12 @@ const useStyles = createThemedStyles(colors => ({
     boxShadow: shadows.high,
   },
   hidden: {pointerEvents: 'none'},
+  content: {
+    flex: 1,
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
   message: {flex: 1, paddingVertical: spacing.md},
 }));

@@ -107,6 +107,15 @@ it('keeps the action of a toast reachable above a sheet', async () => {
   expect(handleUndo).toHaveBeenCalledTimes(1);
 });
 
+it('hides a toast when it is tapped', async () => {
+  renderFixture();
+  act(() => showToast({tone: 'success', message: 'Contact saved'}));
+
+  await act(async () => fireEvent.press(screen.getByText('Contact saved')));
+
+  expect(screen.queryByText('Contact saved')).toBeNull();
+});
+
 it('recovers from a render error on "Try again"', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => {});
   let isFailing = true;

@@ -31,7 +31,7 @@ export const SYSTEM_LISTS: Record<SystemListId, ListDescription> = {
     icon: 'snowflake',
     name: 'Going cold',
     description: `No contact for ${ACTIVITY_PERIOD_DAYS} days, nothing planned`,
-    emptyMessage: 'Nobody is slipping away. Keep it up.',
+    emptyMessage: 'Contacts appear here when you lose touch and have nothing planned.',
   },
   neverContacted: {
     icon: 'account-question-outline',

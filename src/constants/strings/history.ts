@@ -28,7 +28,7 @@ export const historyStrings = {
     count === 0 ? 'Delete' : `Delete ${formatCount(count, 'item')}`,
   formatDeleteTitle: (count: number): string => `Delete ${formatCount(count, 'history item')}?`,
   deleteMessage:
-    "Any note, sent message or merge record behind an item is deleted too, from all your phones and our servers, and a queued email won't be sent. Open actions and follow-ups stay. This can't be undone.",
+    "Any note or sent text behind an item is deleted too, from all your phones and our servers. This can't be undone.\n\nA queued email won't be sent, and a merge becomes permanent. Open actions and follow-ups stay.",
   formatDeleted: (count: number): string => `Deleted ${formatCount(count, 'history item')}`,
 
   openContact: 'Open contact',

@@ -53,7 +53,7 @@ export const followUpStrings = {
   formatScheduledSummary: (dueDate: string): string => `Follow-up set for ${dueDate}`,
   completedSummary: 'Follow-up done',
   emptyTitle: 'No follow-ups set',
-  emptyMessage: "We'll remind you to get back in touch.",
+  emptyMessage: "Pick a time, and we'll remind you to get in touch.",
 };
 
 export const actionStrings = {

@@ -13,6 +13,7 @@ import {SwipeToOpen} from './SwipeToOpen';
 interface ContactCardProps {
   card: ContactCardData;
   isFlipped: boolean;
+  isShowingProblems: boolean;
   actions: ContactActions;
   onToggleFlip(contactId: string): void;
   onShowMore(contactId: string): void;
@@ -26,6 +27,7 @@ function arePropsEqual(previousProps: ContactCardProps, nextProps: ContactCardPr
 function FlippableCard({
   card,
   isFlipped,
+  isShowingProblems,
   actions,
   onToggleFlip,
   onShowMore,
@@ -45,6 +47,7 @@ function FlippableCard({
           ) : (
             <ContactCardFront
               card={card}
+              isShowingProblems={isShowingProblems}
               actions={actions}
               onFlip={startFlip}
               onShowMore={() => onShowMore(contact.id)}

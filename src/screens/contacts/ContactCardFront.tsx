@@ -1,4 +1,4 @@
-import {findPreferredPhone, formatPhoneNumber} from '@pitchfolio/domain';
+import {findPreferredPhone} from '@pitchfolio/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {Badge, Card} from '../../components';
@@ -8,15 +8,17 @@ import {spacing} from '../../constants/theme';
 import {useMemberName} from '../../hooks/company/useCompany';
 import type {ContactActions} from '../../hooks/contacts/useContactActions';
 import type {ContactCardData} from '../../hooks/contacts/useContactCards';
-import {useProfile, useRegionCode} from '../../hooks/useProfile';
+import {useProfile} from '../../hooks/useProfile';
 import {CardTouchable} from './CardTouchable';
 import {ContactCardActions} from './ContactCardActions';
 import {ContactIdentity} from './ContactIdentity';
+import {ContactValueLines} from './ContactValueLines';
 import {DetailLine} from './DetailLine';
-import {EmailBadge} from './EmailBadge';
 
 interface ContactCardFrontProps {
   card: ContactCardData;
+  /** Lists the invalid and bounced values instead of the preferred phone and email. */
+  isShowingProblems: boolean;
   actions: ContactActions;
   onFlip(): void;
   onShowMore(): void;
@@ -24,12 +26,12 @@ interface ContactCardFrontProps {
 
 export function ContactCardFront({
   card,
+  isShowingProblems,
   actions,
   onFlip,
   onShowMore,
 }: ContactCardFrontProps): ReactElement {
   const {contact, followUpDueAt} = card;
-  const regionCode = useRegionCode();
   const isOwn = useProfile().id === contact.ownerId;
   const phone = findPreferredPhone(contact.phones);
   const email = card.emails.at(0) ?? null;
@@ -48,15 +50,13 @@ export function ContactCardFront({
         onPress={onFlip}
         style={styles.face}>
         <ContactIdentity contact={contact} badges={badges} />
-        {phone && (
-          <DetailLine icon="phone-outline" text={formatPhoneNumber(phone, regionCode)}>
-            {!phone.e164 && <Badge tone="warning" label={cardStrings.invalidPhone} />}
-          </DetailLine>
-        )}
-        {email && (
-          <DetailLine icon="email-outline" text={email.address}>
-            {!email.isBest && <EmailBadge email={email} />}
-          </DetailLine>
+        {isShowingProblems ? (
+          <ContactValueLines
+            phones={contact.phones.filter(({e164}) => !e164)}
+            emails={card.emails.filter(({bounced, isValid}) => bounced || !isValid)}
+          />
+        ) : (
+          <ContactValueLines phones={phone ? [phone] : []} emails={email ? [email] : []} />
         )}
         {!isOwn && <OwnerLine ownerId={contact.ownerId} />}
       </CardTouchable>

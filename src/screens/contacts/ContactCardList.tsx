@@ -43,6 +43,7 @@ export function ContactCardList({
           <ContactCard
             card={card}
             isFlipped={flipStates[card.contact.id] === true}
+            isShowingProblems={listId === 'needsFixing'}
             actions={actions}
             onToggleFlip={toggleFlip}
             onShowMore={setMoreContactId}

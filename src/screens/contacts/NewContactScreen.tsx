@@ -24,7 +24,7 @@ export function NewContactScreen({navigation}: StackScreenProps<'NewContact'>): 
             message: contactFormStrings.formatAdded(getDisplayName(contact)),
             action: {
               label: contactFormStrings.openAdded,
-              onPress: () => navigation.navigate('ContactDetail', {contactId: contact.id}),
+              onPress: () => navigation.push('ContactDetail', {contactId: contact.id}),
             },
           });
           disableGuard();
