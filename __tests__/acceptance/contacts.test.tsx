@@ -265,7 +265,7 @@ it('keeps unsaved changes across tabs and a cancelled Back', async () => {
 // Moving a route within the stack, as `getId` does, leaves native screens unresponsive.
 it('keeps the order of the stack when an open contact is opened again', async () => {
   await renderContacts(async (client, contactId) =>
-    queueTestEmail(client, await getSurvivingContact(client, contactId)),
+    queueTestEmail(client, await getSurvivingContact(client.database, contactId)),
   );
   await openContactDetail();
   await openTab('History');

@@ -114,7 +114,8 @@ it('opens the merged contact from a notification that started the app', async ()
   await expectFollowUpsTab('Ana Reed-Cole');
 });
 
-it('lists a due reminder on the Dashboard and in the inbox when permission is denied', async () => {
+/** Returns to the app after the follow-up became due, with notifications denied. */
+async function renderMissedReminder() {
   const {account} = await prepareFollowUp();
   const {adapters} = await renderApp({
     account,
@@ -125,11 +126,23 @@ it('lists a due reminder on the Dashboard and in the inbox when permission is de
   adapters.foreground.setInForeground(false);
   adapters.clock.advanceTime(2 * HOUR_MS);
   adapters.foreground.setInForeground(true);
+}
+
+it('lists a due reminder on the Dashboard and in the inbox when permission is denied', async () => {
+  await renderMissedReminder();
 
   expect(await screen.findByRole('button', {name: 'Overdue: 1'})).toBeOnTheScreen();
   await pressButton('Notifications, 1 unread');
   expect(await screen.findByText(/^Notifications are off/)).toBeOnTheScreen();
+  expect(await screen.findByText('Follow up with Ana Reed')).toBeOnTheScreen();
+});
+
+it('marks a reminder as read when it opens its contact from the inbox', async () => {
+  await renderMissedReminder();
+  await pressButton('Notifications, 1 unread');
+
   await pressButton('Follow up with Ana Reed');
+
   await expectFollowUpsTab('Ana Reed');
   await pressButton('Back');
   await screen.findByRole('heading', {name: 'Notifications'});

@@ -3,6 +3,7 @@ import {addListMembers} from '../../src/services/lists/listMembers';
 import {createList} from '../../src/services/lists/lists';
 import {openTab, pressButton, pressControl, renderApp, typeText} from '../support/renderApp';
 import {buildTestPhone, insertTestContact} from '../support/testContext';
+import {DAY_MS} from '../support/testTasks';
 
 /** Ana and Ben are in the list "Key accounts". Cy and Di are not. */
 function renderAppWithList() {
@@ -46,6 +47,20 @@ it('shows an added contact as a card and in the Recent list (check 1)', async ()
   await openList(/Added or active/);
   await screen.findByRole('heading', {name: 'Recent'});
   await expectCards(['Daniel Okafor']);
+});
+
+it('recounts the Recent list when the app returns a month later', async () => {
+  const {adapters} = await renderAppWithList();
+  await screen.findByText('Synced');
+  await openTab('Lists');
+  const recentRow = await screen.findByRole('button', {name: /Added or active/});
+  await waitFor(() => expect(recentRow).toHaveTextContent(/days4/));
+
+  adapters.foreground.setInForeground(false);
+  adapters.clock.advanceTime(31 * DAY_MS);
+  adapters.foreground.setInForeground(true);
+
+  await waitFor(() => expect(recentRow).toHaveTextContent(/days0/));
 });
 
 it('shows the invalid number on a card in Needs fixing, although it has a valid one', async () => {

@@ -6,7 +6,7 @@ const ROWS = [
   'Ben|Sorensen|Alder Medical Supply|Distribution Manager|(612) 555-0124||ben@aldermed.example',
   'Carla|Mendes|Sunbelt Grocers|VP Supply Chain|(305) 555-0136||carla@sunbelt.example',
   'Dmitri|Volkov|Atlas Lifts|Service Director|(216) 555-0158||dmitri@atlaslifts.example',
-  'Élodie|Garnier|Rive Logistique|Head of Purchasing|+33 6 39 98 07 15||elodie@rive.example',
+  'Élodie|Garnier|Rive Logistique|Head of Purchasing|+33 1 99 00 07 15||elodie@rive.example',
   'Hannah|Pike|Foundry Legal|Partner||(646) 555-0180 x214|h.pike@foundrylegal.example',
   'Jun|Watanabe|Orchard Robotics|Founder|||jun@orchardrobotics.example',
   // The seller already has these two, so importing them shows a merge.

@@ -39,7 +39,7 @@ export function SwitchRow({
       style={[styles.row, isPadded && styles.padded]}>
       {icon && <Icon name={icon} size={20} />}
       <View style={styles.texts}>
-        <Text>{label}</Text>
+        <Text variant={description ? 'bodyStrong' : 'body'}>{label}</Text>
         {description ? <Text variant="secondary">{description}</Text> : null}
       </View>
       <View style={[styles.track, value && styles.checkedTrack]}>

@@ -38,7 +38,9 @@ function renderFixture() {
 }
 
 function pressButton(name: string) {
-  return act(async () => fireEvent.press(screen.getByRole('button', {name})));
+  return act(async () => {
+    fireEvent.press(screen.getByRole('button', {name}));
+  });
 }
 
 beforeEach(() => jest.useFakeTimers());

@@ -48,7 +48,12 @@ export const SYSTEM_LISTS: Record<SystemListId, ListDescription> = {
   company: {
     icon: 'office-building-outline',
     name: 'Company',
-    description: 'Shared by you and your co-workers',
+    description: 'Shared by you and co-workers',
     emptyMessage: 'Contacts that anyone assigns to the company appear here.',
   },
 };
+
+/** True for a list whose members change as time passes, without any write. */
+export function isTimeDependentList(listId: string | undefined): boolean {
+  return listId === 'recent' || listId === 'goingCold';
+}

@@ -95,7 +95,7 @@ export const contactFormStrings = {
   privacy: 'Privacy',
   doNotContactDescription: 'Blocks shares and your vCard, including emails already queued.',
   name: 'Name',
-  reachContact: 'Call, text or email',
+  showChannels: 'Call, text or email',
   saved: 'Contact saved',
   openAdded: 'Open',
   deleteContact: 'Delete contact',

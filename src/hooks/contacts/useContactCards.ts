@@ -1,5 +1,6 @@
 import type {Contact} from '@pitchfolio/domain';
 import type {UseInfiniteQueryResult, UseQueryResult} from '@tanstack/react-query';
+import {isTimeDependentList} from '../../constants/systemLists';
 import {
   type ContactCardData,
   type ContactCursor,
@@ -14,6 +15,7 @@ import {
 import {CONTACT_LIST_TABLES, type ContactListScope} from '../../database/repositories/contactLists';
 import type {ServiceContext} from '../../services/context';
 import {useDatabasePages, useDatabaseQuery} from '../useDatabaseQuery';
+import {useRefetchOnForeground} from '../useRefetchOnForeground';
 
 export type {ContactCardData, ContactChoice};
 
@@ -29,13 +31,15 @@ function buildScope(context: ServiceContext): ContactListScope {
 }
 
 export function useContactCards(filter: ListFilter): UseInfiniteQueryResult<ContactCardData[]> {
-  return useDatabasePages<ContactCardData, ContactCursor>({
+  const query = useDatabasePages<ContactCardData, ContactCursor>({
     key: ['contactCards', filter],
     tables: filter.listId ? CONTACT_LIST_TABLES : CARD_TABLES,
     isPreviousDataKept: true,
     read: (context, cursor) =>
       readContactCardPage(context.database, {...buildScope(context), ...filter}, cursor),
   });
+  useRefetchOnForeground(query, isTimeDependentList(filter.listId));
+  return query;
 }
 
 /** The card of `contactId` or of its survivor. Null when the contact no longer exists. */

@@ -1,18 +1,20 @@
-import {isSystemListId, type List} from '@pitchfolio/domain';
+import {isSystemListId} from '@pitchfolio/domain';
 import type {UseQueryResult} from '@tanstack/react-query';
 import {listStrings} from '../../constants/strings/lists';
-import {SYSTEM_LISTS} from '../../constants/systemLists';
+import {isTimeDependentList, SYSTEM_LISTS} from '../../constants/systemLists';
 import {findDocument} from '../../database/documents';
 import {CONTACT_LIST_TABLES, countListContacts} from '../../database/repositories/contactLists';
 import {
+  findListHeader,
   findListIdsOfContact,
-  findListName,
   listCustomLists,
+  type ListHeader,
   type ListSummary,
 } from '../../database/repositories/lists';
 import {useDatabaseQuery} from '../useDatabaseQuery';
+import {useRefetchOnForeground} from '../useRefetchOnForeground';
 
-export type {ListSummary};
+export type {ListHeader, ListSummary};
 
 /** The user's own lists and those that other members share. */
 export function useCustomLists(): UseQueryResult<ListSummary[]> {
@@ -23,11 +25,20 @@ export function useCustomLists(): UseQueryResult<ListSummary[]> {
   });
 }
 
-export function useCustomList(listId: string): UseQueryResult<List | null> {
+export function useCustomList(listId: string): UseQueryResult<ListHeader | null> {
   return useDatabaseQuery({
     key: ['customList', listId],
     tables: ['lists'],
-    read: context => findDocument(context.database, 'lists', listId),
+    read: context => findListHeader(context.database, listId),
+  });
+}
+
+export function useListMemberIds(listId: string, isEnabled: boolean): UseQueryResult<string[]> {
+  return useDatabaseQuery({
+    key: ['listMemberIds', listId],
+    tables: ['lists'],
+    isEnabled,
+    read: async ({database}) => (await findDocument(database, 'lists', listId))?.memberIds ?? [],
   });
 }
 
@@ -43,18 +54,20 @@ export function useListName(listId?: string): UseQueryResult<string | null> {
       }
       return isSystemListId(listId)
         ? SYSTEM_LISTS[listId].name
-        : findListName(context.database, listId);
+        : ((await findListHeader(context.database, listId))?.name ?? null);
     },
   });
 }
 
 export function useListContactCount(listId?: string): UseQueryResult<number> {
-  return useDatabaseQuery({
+  const query = useDatabaseQuery({
     key: ['listContactCount', listId],
     tables: CONTACT_LIST_TABLES,
     read: ({database, userId, adapters}) =>
       countListContacts(database, {listId, userId, now: adapters.clock.getTime()}),
   });
+  useRefetchOnForeground(query, isTimeDependentList(listId));
+  return query;
 }
 
 export function useListIdsOfContact(contactId: string): UseQueryResult<string[]> {

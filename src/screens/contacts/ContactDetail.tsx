@@ -75,7 +75,7 @@ export function ContactDetail({card, tab, onTabChange}: ContactDetailProps): Rea
   const topBarActions: IconAction[] = [
     {
       icon: 'phone-outline',
-      label: contactFormStrings.reachContact,
+      label: contactFormStrings.showChannels,
       onPress: () => setIsMoreVisible(true),
     },
     {

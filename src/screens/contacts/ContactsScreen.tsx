@@ -23,7 +23,7 @@ export function ContactsScreen(): ReactElement {
   const navigation = useNavigation();
   const [searchQuery, setSearchQuery] = useState('');
   const [listId, setListId] = useState<string>();
-  const [openSheet, setOpenSheet] = useState<'filter' | 'files' | 'export' | null>(null);
+  const [visibleSheet, setVisibleSheet] = useState<'filter' | 'files' | 'export' | null>(null);
   const listName = useListName(listId);
   const contactCount = useListContactCount(listId).data;
   const filterLabel = joinParts(
@@ -37,7 +37,7 @@ export function ContactsScreen(): ReactElement {
   }
 
   function closeSheet(): void {
-    setOpenSheet(null);
+    setVisibleSheet(null);
   }
 
   function openFileImport(): void {
@@ -59,7 +59,7 @@ export function ContactsScreen(): ReactElement {
             icon="filter-variant"
             label={filterLabel}
             accessibilityLabel={contactStrings.formatFilterLabel(filterLabel)}
-            onPress={() => setOpenSheet('filter')}
+            onPress={() => setVisibleSheet('filter')}
           />
         </>
       }>
@@ -69,7 +69,7 @@ export function ContactsScreen(): ReactElement {
         header={
           searchQuery.trim() ? undefined : (
             <View style={styles.header}>
-              <ContactsToolbar onShowFileActions={() => setOpenSheet('files')} />
+              <ContactsToolbar onShowFileActions={() => setVisibleSheet('files')} />
               <DeviceContactsBanner />
             </View>
           )
@@ -102,13 +102,13 @@ export function ContactsScreen(): ReactElement {
         }
       />
       <ListFilterSheet
-        isVisible={openSheet === 'filter'}
+        isVisible={visibleSheet === 'filter'}
         listId={listId}
         onSelect={setListId}
         onClose={closeSheet}
       />
       <ActionSheet
-        isVisible={openSheet === 'files'}
+        isVisible={visibleSheet === 'files'}
         title={contactStrings.importAndExport}
         actions={[
           {
@@ -122,13 +122,13 @@ export function ContactsScreen(): ReactElement {
             label: contactStrings.exportContacts,
             description: filterLabel,
             isDisabled: contactCount === 0,
-            onPress: () => setOpenSheet('export'),
+            onPress: () => setVisibleSheet('export'),
           },
         ]}
         onClose={closeSheet}
       />
       <ExportContactsSheet
-        isVisible={openSheet === 'export'}
+        isVisible={visibleSheet === 'export'}
         listId={listId}
         onClose={closeSheet}
       />

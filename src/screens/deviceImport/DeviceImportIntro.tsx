@@ -1,10 +1,17 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Button, Card, EmptyState, Row, Screen, TopBar} from '../../components';
+import {Button, EmptyState, Screen, TopBar} from '../../components';
+import {InfoCard, type InfoRow} from '../../components/InfoCard';
 import {deviceImportStrings as strings} from '../../constants/strings/deviceImport';
 import {spacing} from '../../constants/theme';
 import {useRequestContactsPermission} from '../../hooks/deviceContacts/useDeviceContacts';
 import {DeviceContactsBanner} from './DeviceContactsBanner';
+
+const BENEFITS: InfoRow[] = [
+  {icon: 'sync', title: strings.updatesTitle, subtitle: strings.updatesMessage},
+  {icon: 'call-merge', title: strings.duplicatesTitle, subtitle: strings.duplicatesMessage},
+  {icon: 'lock-outline', title: strings.privacyTitle, subtitle: strings.privacyMessage},
+];
 
 interface DeviceImportIntroProps {
   onImportAll(): void;
@@ -46,27 +53,7 @@ export function DeviceImportIntro({onImportAll, onChoose}: DeviceImportIntroProp
           message={strings.introMessage}
         />
       </View>
-      <Card isPadded={false}>
-        <Row
-          icon="sync"
-          title={strings.updatesTitle}
-          subtitle={strings.updatesMessage}
-          numberOfLines={0}
-        />
-        <Row
-          icon="call-merge"
-          title={strings.duplicatesTitle}
-          subtitle={strings.duplicatesMessage}
-          numberOfLines={0}
-        />
-        <Row
-          icon="lock-outline"
-          title={strings.privacyTitle}
-          subtitle={strings.privacyMessage}
-          numberOfLines={0}
-          hasDivider={false}
-        />
-      </Card>
+      <InfoCard rows={BENEFITS} />
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import {type ReactElement, useState} from 'react';
-import {Chip, ChipRow, FieldFrame} from '../../components';
+import {View} from 'react-native';
+import {Chip, ChipRow, SectionTitle} from '../../components';
 import {listStrings} from '../../constants/strings/lists';
 import {useAddListMembers, useRemoveListMembers} from '../../hooks/lists/useListMutations';
 import {useCustomLists, useListIdsOfContact} from '../../hooks/lists/useLists';
@@ -17,7 +18,13 @@ export function ContactListsField({contactId}: {contactId: string}): ReactElemen
   const contactIds = [contactId];
 
   return (
-    <FieldFrame label={listStrings.title}>
+    <View>
+      <SectionTitle
+        isPadded={false}
+        icon="format-list-bulleted"
+        title={listStrings.title}
+        link={{label: listStrings.newList, icon: 'plus', onPress: () => setIsCreating(true)}}
+      />
       <ChipRow>
         {ownLists.map(list => {
           const isMember = memberListIds.includes(list.id);
@@ -31,7 +38,6 @@ export function ContactListsField({contactId}: {contactId: string}): ReactElemen
             />
           );
         })}
-        <Chip icon="plus" label={listStrings.newList} onPress={() => setIsCreating(true)} />
       </ChipRow>
       {isCreating && (
         <ListNameSheet
@@ -39,6 +45,6 @@ export function ContactListsField({contactId}: {contactId: string}): ReactElemen
           onClose={() => setIsCreating(false)}
         />
       )}
-    </FieldFrame>
+    </View>
   );
 }

@@ -1,6 +1,6 @@
 import {isSystemListId} from '@pitchfolio/domain';
 import type {ReactElement} from 'react';
-import {EmptyState, QueryState, Screen, TopBar} from '../../components';
+import {EmptyState, RecordFallbackScreen, Screen, TopBar} from '../../components';
 import {listStrings} from '../../constants/strings/lists';
 import {type ListDescription, SYSTEM_LISTS} from '../../constants/systemLists';
 import {useMemberName} from '../../hooks/company/useCompany';
@@ -39,19 +39,13 @@ function CustomListScreen({listId}: {listId: string}): ReactElement {
 
   if (!list) {
     return (
-      <Screen topBar={<TopBar title={listStrings.title} />}>
-        <QueryState
-          query={query}
-          empty={
-            <EmptyState
-              icon="playlist-remove"
-              title={listStrings.missingTitle}
-              message={listStrings.missingMessage}
-            />
-          }>
-          {() => null}
-        </QueryState>
-      </Screen>
+      <RecordFallbackScreen
+        title={listStrings.title}
+        query={query}
+        missingIcon="playlist-remove"
+        missingTitle={listStrings.missingTitle}
+        missingMessage={listStrings.missingMessage}
+      />
     );
   }
   if (list.ownerId === profile.id) {

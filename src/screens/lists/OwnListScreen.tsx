@@ -1,13 +1,12 @@
-import type {List} from '@pitchfolio/domain';
 import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {ActionSheet, EmptyState, Screen, TopBar} from '../../components';
-import {commonStrings} from '../../constants/strings/common';
 import {listStrings} from '../../constants/strings/lists';
 import {spacing} from '../../constants/theme';
 import {useDeleteList} from '../../hooks/lists/useListMutations';
-import {requestConfirmation} from '../../store/confirmations';
+import type {ListHeader} from '../../hooks/lists/useLists';
+import {confirmDeletion} from '../../store/confirmations';
 import {ListAssignmentSwitch} from '../company/ListAssignmentSwitch';
 import {ContactCardList} from '../contacts/ContactCardList';
 import {ExportContactsSheet} from '../files/ExportContactsSheet';
@@ -15,7 +14,7 @@ import {ListCountStrip} from './ListCountStrip';
 import {ListMemberButtons} from './ListMemberButtons';
 import {ListNameSheet} from './ListNameSheet';
 
-export function OwnListScreen({list}: {list: List}): ReactElement {
+export function OwnListScreen({list}: {list: ListHeader}): ReactElement {
   const navigation = useNavigation();
   const deletion = useDeleteList();
   const [visibleSheet, setVisibleSheet] = useState<'options' | 'rename' | 'export' | null>(null);
@@ -24,14 +23,10 @@ export function OwnListScreen({list}: {list: List}): ReactElement {
     setVisibleSheet(null);
   }
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: listStrings.formatDeleteTitle(list.name),
-      message: listStrings.deleteMessage,
-      confirmLabel: commonStrings.delete,
-      isDestructive: true,
-    });
-    if (isConfirmed) {
+  async function deleteList(): Promise<void> {
+    if (
+      await confirmDeletion(listStrings.formatDeleteTitle(list.name), listStrings.deleteMessage)
+    ) {
       deletion.mutate(list.id);
       navigation.goBack();
     }
@@ -93,7 +88,7 @@ export function OwnListScreen({list}: {list: List}): ReactElement {
             icon: 'trash-can-outline',
             label: listStrings.deleteList,
             isDestructive: true,
-            onPress: confirmDeletion,
+            onPress: deleteList,
           },
         ]}
         onClose={closeSheet}
@@ -109,5 +104,5 @@ export function OwnListScreen({list}: {list: List}): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: {gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md},
+  header: {gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.md},
 });
