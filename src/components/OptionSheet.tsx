@@ -45,8 +45,8 @@ export function OptionSheet<Value extends string | number | null>({
           isDisabled={option.isDisabled}
           trailing={
             <>
-              {option.trailing}
               {option.value === value && <Icon name="check" />}
+              {option.trailing}
             </>
           }
           onPress={() => {

@@ -1,7 +1,7 @@
 import {foldText, getSearchTerms, isSupportedRegion} from '@pitchfolio/domain';
 import {countries} from 'countries-list';
 
-export interface Region {
+interface Region {
   code: string;
   name: string;
   diallingCode: string;

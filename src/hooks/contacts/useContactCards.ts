@@ -17,7 +17,7 @@ import type {ServiceContext} from '../../services/context';
 import {useDatabasePages, useDatabaseQuery} from '../useDatabaseQuery';
 import {useRefetchOnForeground} from '../useRefetchOnForeground';
 
-export type {ContactCardData, ContactChoice};
+export type {ContactCardData};
 
 interface ListFilter {
   listId?: string;
