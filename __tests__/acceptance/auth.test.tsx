@@ -167,7 +167,7 @@ describe('magic link', () => {
     expect(await screen.findByText('Set up your profile')).toBeOnTheScreen();
   });
 
-  it('asks before redeeming a link that started the app, and shows that it was used', async () => {
+  it('offers a new code when the link that started the app was already used', async () => {
     const email = createUniqueAddress('seller');
     const {appUrl, token} = await requestLinkElsewhere(email);
     await renderSignedOutApp({
@@ -181,6 +181,8 @@ describe('magic link', () => {
     expect(await screen.findByRole('alert')).toHaveTextContent(
       'This link has expired or was already used.',
     );
+    await pressButton('Send a new code');
+    expect(await screen.findByText('Check your email')).toBeOnTheScreen();
   });
 
   it('switches accounts only after the user signs out', async () => {

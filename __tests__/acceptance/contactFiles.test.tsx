@@ -64,6 +64,17 @@ describe('import', () => {
     );
   });
 
+  it('leads from the result to the contacts whose numbers lost digits', async () => {
+    const app = await renderApp();
+    await chooseFile(app, {name: 'leads.csv', text: 'Name,Mobile\nBen Cole,4.15555E+09'});
+    await pressButton('Import contacts');
+
+    await pressButton('Show contacts to fix');
+
+    await screen.findByRole('heading', {name: 'Needs fixing'});
+    expect(await screen.findByRole('button', {name: 'More for Ben Cole'})).toBeOnTheScreen();
+  });
+
   it('imports the cards after a broken one, and changes nothing the second time', async () => {
     const app = await renderApp();
     const file = {

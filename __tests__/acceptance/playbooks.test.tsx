@@ -35,6 +35,8 @@ it('loads a starter, edits an item, shares it and suggests the next one', async 
 
   await openItemEditor('Fewer late loads');
   await typeText('Message', 'Hi {{firstName}}, here is our deck.');
+  await pressButton('Save');
+  await pressButton('Add a link to Fewer late loads');
   await typeText('Link', 'decks.example/late');
   await pressButton('Save');
   await pressButton('Share Fewer late loads');

@@ -305,15 +305,15 @@ it('offers only Copy text for a contact marked "Do not contact"', async () => {
   expect(adapters.clipboard.getText()).toBe(DEMO_TEXT);
 });
 
-it('gives the room of the selectors to the message while the keyboard is open', async () => {
+it('gives the room of the follow-up switch to the message while the keyboard is open', async () => {
   await renderComposer();
   await pressButton(/^Short demo/);
-  const itemSelector = await screen.findByRole('button', {name: 'Item: Short demo'});
+  const followUpSwitch = await screen.findByRole('switch');
 
   showKeyboard();
-  expect(itemSelector).not.toBeOnTheScreen();
+  expect(followUpSwitch).not.toBeOnTheScreen();
   expect(screen.getByRole('button', {name: 'Send email'})).toBeOnTheScreen();
 
   hideKeyboard();
-  expect(screen.getByRole('button', {name: 'Item: Short demo'})).toBeOnTheScreen();
+  expect(screen.getByRole('switch')).toBeOnTheScreen();
 });

@@ -23,7 +23,7 @@ type SeedShare = [
 const SHARES: SeedShare[] = [
   [-41, '11:05', 'Daniel Okafor', 'Dispatch pitch deck', 'addressFailure'],
   [-41, '11:20', 'Daniel Okafor', 'Dispatch pitch deck', 'sent'],
-  [-30, '15:10', 'Oskar Bergström', 'Dispatch pitch deck', 'sent'],
+  [-30, '15:10', 'Oskar Bergström', 'Dispatch pitch deck', 'unknownOutcome'],
   [-27, '10:05', 'Daniel Okafor', 'Two-minute demo', 'sent'],
   [-21, '09:45', 'Tomás Herrera', 'Dispatch pitch deck', 'handedOff'],
   [-18, '10:40', 'Priya Raman', 'Clinic pitch deck', 'sent'],
@@ -60,7 +60,9 @@ async function seedShare(seed: SeedContext, seedShareRow: SeedShare): Promise<Om
     itemId: item.id,
     itemTitle,
     channel: isSms ? 'sms' : 'email',
-    address: isSms ? contact.phones[0].e164! : contact.emails.at(isFailure ? -1 : 0)!.address,
+    address: isSms
+      ? contact.phones[0].e164!
+      : contact.emails.at(result === 'addressFailure' ? -1 : 0)!.address,
     subject: isSms ? null : subject,
     finalText: text,
     isCopyRequested: false,

@@ -8,6 +8,7 @@ import {Button} from './Button';
 import {RequestError} from './RequestError';
 
 interface ResendCodeButtonProps extends SignInLinkRequest {
+  variant?: 'text' | 'primary';
   style?: StyleProp<ViewStyle>;
   onSent(): void;
 }
@@ -15,6 +16,7 @@ interface ResendCodeButtonProps extends SignInLinkRequest {
 export function ResendCodeButton({
   email,
   purpose,
+  variant = 'text',
   style,
   onSent,
 }: ResendCodeButtonProps): ReactElement {
@@ -28,7 +30,7 @@ export function ResendCodeButton({
   return (
     <>
       <Button
-        variant="text"
+        variant={variant}
         label={authStrings.resendCode}
         isBusy={request.isPending}
         onPress={() => request.submitRequest({email, purpose}, handleSent)}

@@ -1,4 +1,5 @@
-import {SIGN_IN_APP_URL} from '@pitchfolio/domain';
+import {SIGN_IN_APP_URL, type VcardRun} from '@pitchfolio/domain';
+import {writeServerDocument} from '../../seed/runner/accounts';
 import type {Scene, SceneDriver} from '../types';
 
 const REFUSED_REQUEST_PATTERN = /status of 400/;
@@ -6,6 +7,23 @@ const REFUSED_REQUEST_PATTERN = /status of 400/;
 function openExpiredLink(app: SceneDriver, email: string): Promise<void> {
   const url = `${SIGN_IN_APP_URL}?${new URLSearchParams({email, purpose: 'signIn', token: 'expired'})}`;
   return app.controlAdapters((adapters, link) => adapters.incomingLinks.openUrl(link), url);
+}
+
+/** A real run of the seeded contacts ends too soon for a picture of its progress. */
+async function storeUnfinishedVcardRun(app: SceneDriver): Promise<void> {
+  const now = Date.now();
+  const vcardRun: VcardRun = {
+    id: 'unfinished-run',
+    contactCount: 1250,
+    attemptedCount: 450,
+    sentCount: 428,
+    undeliveredCount: 2,
+    skippedCount: 35,
+    lastContactId: null,
+    isFinished: false,
+    updatedAt: now,
+  };
+  await writeServerDocument('users', app.account.userId, {vcardRun, lastVcardRunAt: now});
 }
 
 export const scenes: Scene[] = [
@@ -30,6 +48,7 @@ export const scenes: Scene[] = [
 
       await app.pressButton('Back to sign in');
       await app.pressRole('radio', 'Email me a link');
+      await app.captureScreen('sign-in-by-link');
       await app.pressButton('Send link');
       await app.waitForText('Check your email');
       await app.captureScreen('sign-in-code');
@@ -52,6 +71,9 @@ export const scenes: Scene[] = [
       await app.captureScreen('profile-setup');
       await app.pressButton(/^Region/);
       await app.captureScreen('profile-region');
+      await app.typeText('Search regions', 'zz');
+      await app.captureScreen('profile-region-no-match');
+      await app.pressButton('Clear search');
       await app.pressRole('radio', /United States/);
       await app.pressButton('Continue');
       await app.openMenuEntry('Share vCard');
@@ -68,6 +90,9 @@ export const scenes: Scene[] = [
       await app.pressButton('Leave people out');
       await app.pressRole('checkbox', /@/);
       await app.captureScreen('vcard-recipients');
+      await app.typeText('Search recipients', 'zzz');
+      await app.waitForText('No recipient found');
+      await app.captureScreen('vcard-recipients-no-match');
       await app.pressButton(/^Done/);
       await app.captureScreen('vcard-review');
       await app.pressButton(/^Send to/);
@@ -77,15 +102,24 @@ export const scenes: Scene[] = [
   {
     name: 'sign-out-unsynced',
     login: 'empty',
+    expectedErrors: [REFUSED_REQUEST_PATTERN],
     async run(app: SceneDriver): Promise<void> {
       await openExpiredLink(app, 'jo.park@northfield.example');
       await app.captureScreen('sign-in-link-other-account');
       await app.pressButton('Stay signed in');
+      await openExpiredLink(app, app.account.email);
+      await app.waitForText(/link has expired/);
+      await app.captureScreen('sign-in-link-failed');
+      await app.pressButton('Cancel');
 
       await app.openMenuEntry('Share vCard');
       await app.pressButton('Share vCard');
       await app.captureScreen('vcard-review-empty');
-      await app.pressButton('Go to Contacts');
+      await app.pressButton('Back');
+      await storeUnfinishedVcardRun(app);
+      await app.waitForText('Sending your vCard');
+      await app.captureScreen('vcard-progress');
+      await app.pressButton('Back');
 
       await app.openMenuEntry('Settings');
       await app.captureScreen('settings');
@@ -96,7 +130,7 @@ export const scenes: Scene[] = [
       await app.page.evaluate(() => window.previewPhone!.firebase.auth.signOut());
       await app.pressButton('Sign in again');
       await app.captureScreen('sign-in-again');
-      await app.getByRole('button', 'Close').click({position: {x: 10, y: 10}});
+      await app.closeSheet();
 
       await app.controlAdapters(adapters => adapters.network.setOnline(false));
       await app.pressButton(/^My profile/);

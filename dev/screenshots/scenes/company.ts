@@ -14,10 +14,6 @@ const LARGE_COMPANY_MEMBER_NAMES = [
   'Tess Oyelaran',
 ];
 
-async function closeSheet(app: SceneDriver): Promise<void> {
-  await app.getByRole('button', 'Close').click({position: {x: 5, y: 5}});
-}
-
 async function showSetup(app: SceneDriver): Promise<void> {
   await app.openMenuEntry('Company');
   await app.waitForText('Sell as a team');
@@ -45,7 +41,10 @@ async function showAdministration(app: SceneDriver): Promise<void> {
   await app.pressButton('Remove member');
   await app.captureScreen('company-remove-member');
   await app.pressButton('Cancel');
-  await closeSheet(app);
+  await app.closeSheet();
+  await app.pressButton('Dana Whitfield (you), Admin');
+  await app.captureScreen('company-only-admin');
+  await app.closeSheet();
   await app.pressButton('Leave company');
   await app.waitForText('Choose a new admin first');
 }

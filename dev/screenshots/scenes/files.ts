@@ -18,6 +18,13 @@ const HEADERLESS_FILE = {
   text: 'Carmen Ibarra,carmen@deltahaulage.example\nYuki Mori,yuki@eastgate.example',
 };
 
+const VCARD_FILE = {
+  name: 'Carmen Ibarra.vcf',
+  text: 'BEGIN:VCARD\nVERSION:3.0\nFN:Carmen Ibarra\nORG:Delta Haulage\nTEL:415 555 0161\nEND:VCARD\n',
+};
+
+const BROKEN_VCARD_FILE = {name: 'cards.vcf', text: 'BEGIN:VCARD\nFN:Yuki Mori\n'.repeat(8)};
+
 async function pickFile(app: SceneDriver, buttonName: string, file: FileToPick): Promise<void> {
   await app.controlAdapters(
     (adapters, fileToPick) => adapters.files.setFileToPick(fileToPick),
@@ -42,7 +49,16 @@ export const scenes: Scene[] = [
       await pickFile(app, 'Choose a file', {name: 'leads.xlsx', text: ''});
       await app.waitForText("We couldn't read that file");
       await app.captureScreen('files-import-refused');
-      await pickFile(app, 'Choose a file', HEADERLESS_FILE);
+      await pickFile(app, 'Choose a file', VCARD_FILE);
+      await app.waitForText(VCARD_FILE.name);
+      await app.captureScreen('files-import-vcard');
+      await pickFile(app, 'Change file', BROKEN_VCARD_FILE);
+      await app.waitForText(BROKEN_VCARD_FILE.name);
+      await app.captureScreen('files-import-no-contacts');
+      await app.pressText('See all');
+      await app.captureScreen('files-import-skipped');
+      await app.closeSheet();
+      await pickFile(app, 'Change file', HEADERLESS_FILE);
       await app.waitForText(HEADERLESS_FILE.name);
       await app.captureScreen('files-import-no-header');
       await pickFile(app, 'Change file', LEADS_FILE);
@@ -55,6 +71,14 @@ export const scenes: Scene[] = [
       await app.pressRole('radio', 'Note');
       await app.pressButton('Import contacts');
       await app.waitForText('Import finished');
+    },
+  },
+  {
+    name: 'files-export-empty',
+    login: 'partner',
+    async run(app: SceneDriver): Promise<void> {
+      await openFileAction(app, /Export contacts/);
+      await app.waitForText(/^There are no contacts/);
     },
   },
   {

@@ -43,7 +43,10 @@ export const scenes: Scene[] = [
       await app.pressButton('Done');
       await app.pressButton('More for Two-minute demo');
       await app.captureScreen('playbooks-item-options');
-      await app.pressButton('Edit item');
+      await app.pressButton('Move to another playbook');
+      await app.captureScreen('playbooks-move-item');
+      await app.closeSheet();
+      await app.pressText('Two-minute demo');
       await app.waitForText(/^Preview for/);
       await app.captureScreen('playbooks-item-editor');
       await app.scrollToText(/^Preview for/);
@@ -92,7 +95,7 @@ export const scenes: Scene[] = [
     },
   },
   {
-    name: 'playbooks-starter-loaded',
+    name: 'playbooks-media-error',
     login: 'empty',
     async run(app: SceneDriver): Promise<void> {
       await app.openTab('Playbooks');
@@ -112,6 +115,12 @@ export const scenes: Scene[] = [
       await app.captureScreen('playbooks-starter');
       await app.pressButton('Add to my playbooks');
       await app.waitForText('Items (6)');
+      await app.captureScreen('playbooks-starter-loaded');
+      await app.pressButton(/^Add a link to/);
+      await app.typeText('Link', 'unreachable.example/deck');
+      await app.pressButton('Save');
+      await app.pressRole('link', /^Open the link of/);
+      await app.waitForText("This page didn't load");
     },
   },
   {
@@ -123,6 +132,10 @@ export const scenes: Scene[] = [
       await app.controlAdapters(adapters => adapters.network.setOnline(false));
       await app.pressButton('Playbook options');
       await app.captureScreen('playbooks-options');
+      await app.pressButton('Edit details');
+      await app.captureScreen('playbooks-edit-details');
+      await app.closeSheet();
+      await app.pressButton('Playbook options');
       await app.pressButton('Duplicate playbook');
       await app.waitForText('Spring launch (copy)');
       await app.pressButton('Playbook options');

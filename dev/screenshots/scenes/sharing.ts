@@ -31,7 +31,7 @@ export const scenes: Scene[] = [
       await app.pressButton(/^Privacy summary/);
       await app.pressButton('Open in Messages');
       await app.captureScreen('share-add-link');
-      await app.pressButton('Close');
+      await app.closeSheet();
       await app.pressButton('Back');
       await openComposer(app, 'Ruth');
       await app.pressButton(/Next$/);
@@ -64,7 +64,7 @@ export const scenes: Scene[] = [
     },
   },
   {
-    name: 'share-detail-queued',
+    name: 'share-unsent-empty',
     async run(app: SceneDriver): Promise<void> {
       await goOffline(app);
       await openComposer(app, 'Wilhelmina');
@@ -73,6 +73,9 @@ export const scenes: Scene[] = [
       await app.pressButton('Back');
       await app.pressButton(/^Share with Wilhelmina/);
       await app.captureScreen('share-offline-draft');
+      await app.pressButton('Send email');
+      await app.captureScreen('share-unfilled-fields');
+      await app.pressButton('Keep editing');
       await app.typeText('Subject', 'Live arrival times');
       await app.pressButton('Send email');
       await app.openTab('Dashboard');
@@ -81,6 +84,10 @@ export const scenes: Scene[] = [
       await app.pressButton('1 email queued');
       await app.captureScreen('share-unsent-list');
       await app.pressButton(/^Wilhelmina/);
+      await app.captureScreen('share-detail-queued');
+      await app.pressButton('Cancel email');
+      await app.pressButton("Don't send");
+      await app.waitForText('Nothing is waiting');
     },
   },
   {
@@ -92,12 +99,20 @@ export const scenes: Scene[] = [
       await app.pressButton('Open message');
       await app.captureScreen('share-detail-sent');
       await app.pressButton('Back');
+      await app.pressButton(/Tomás Herrera/);
+      await app.pressButton('Open message');
+      await app.captureScreen('share-detail-sms');
+      await app.pressButton('Back');
+      await app.pressButton(/Unconfirmed$/);
+      await app.pressButton('Open message');
+      await app.captureScreen('share-detail-unconfirmed');
+      await app.pressButton('Back');
       await app.pressButton(/Failed$/);
       await app.pressButton('Open message');
     },
   },
   {
-    name: 'share-no-playbooks',
+    name: 'share-empty-playbook',
     login: 'empty',
     async run(app: SceneDriver): Promise<void> {
       await app.openTab('Contacts');
@@ -105,6 +120,14 @@ export const scenes: Scene[] = [
       await app.typeText('First name', 'Ana');
       await app.pressButton('Save');
       await app.pressButton('Share with Ana');
+      await app.captureScreen('share-no-playbooks');
+      await app.pressButton('Go to Playbooks');
+      await app.pressButton('Write my own');
+      await app.typeText('Name', 'Renewals');
+      await app.pressButton('Create playbook');
+      await app.pressButton('Back');
+      await openComposer(app, 'Ana');
+      await app.waitForText('This playbook is empty');
     },
   },
 ];

@@ -54,7 +54,7 @@ export const authStrings = {
 
   confirmTitle: 'Confirm your email address',
   formatConfirmMessage: (email: string): string =>
-    `Enter the code we sent to ${email}. Emails you share wait until then.`,
+    `Enter the code we sent to ${email}. Until then, your emails stay queued.`,
   confirm: 'Confirm',
   confirmed: 'Email address confirmed',
 

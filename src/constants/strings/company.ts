@@ -44,21 +44,24 @@ export const companyStrings = {
 };
 
 export const companySetupStrings = {
-  benefits: {
-    title: 'Sell as a team',
-    playbooks: {
+  benefitsTitle: 'Sell as a team',
+  benefits: [
+    {
+      icon: 'book-open-page-variant-outline',
       title: 'Company playbooks',
       subtitle: 'Share the material that your admins publish',
     },
-    contacts: {
+    {
+      icon: 'card-account-details-outline',
       title: 'Company contacts',
       subtitle: 'See the contacts and lists that members share',
     },
-    privacy: {
-      title: 'Yours stay yours',
-      subtitle: 'Your contacts are private until you share them',
+    {
+      icon: 'lock-outline',
+      title: 'Private by default',
+      subtitle: 'Your contacts stay yours until you share them',
     },
-  },
+  ] as const,
   offline: "You're offline. Connect to join or create a company.",
   joinTab: 'Join a company',
   createTab: 'Create a company',

@@ -39,7 +39,7 @@ export const contactFileStrings = {
     {
       icon: 'cloud-download-outline',
       title: 'An export from another app',
-      subtitle: 'CSV files from Google, Outlook, LinkedIn and HubSpot need no set-up',
+      subtitle: 'A CSV file from Google, Outlook, LinkedIn or HubSpot, just as it is',
     },
     {
       icon: 'table',
@@ -63,8 +63,9 @@ export const contactFileStrings = {
     'A spreadsheet shortened them, as in 4.15555E+09, so they are marked as not valid. Export the file again, or format that column as Text and retype them.',
   import: 'Import contacts',
   done: 'Done',
+  openNeedsFixing: 'Show contacts to fix',
   formatTruncatedCount: (count: number): string =>
-    `${formatCount(count, 'phone number')} lost digits in a spreadsheet. Look in the Needs fixing list.`,
+    `${formatCount(count, 'phone number')} lost digits in a spreadsheet.`,
   formatColumnName: (index: number): string => `Column ${index + 1}`,
   formatUnusedColumns: (names: string[], hiddenCount: number): string =>
     `Columns not imported: ${names.join(', ')}${hiddenCount > 0 ? ` and ${formatNumber(hiddenCount)} more, listed below` : ''}.`,
@@ -86,7 +87,7 @@ export const exportStrings = {
   noContacts: 'There are no contacts of your own here to export.',
   progressLabel: 'Preparing the file',
   accountTitle: 'Export my data',
-  accountSubtitle: 'Contacts, playbooks, history and more, as one JSON file',
+  accountSubtitle: 'Everything in your account, as one JSON file',
   export: 'Export',
   formatExport: (count: number): string => `Export ${formatCount(count, 'contact')}`,
 } as const;

@@ -30,7 +30,7 @@ export const profileStrings = {
   searchRegions: 'Search regions',
   noRegionTitle: 'No region found',
   noRegionMessage: 'Try its English name or its dialling code.',
-  invalidPhone: "Not a valid number in your region. It's saved, but left off your vCard.",
+  invalidPhone: "Not a valid number in your region. You can save it, but it's left off your vCard.",
   phones: {
     add: 'Add phone',
     formatLabel: (index: number): string => formatIndexedLabel('Phone', index),

@@ -24,12 +24,12 @@ export const settingsStrings = {
     {
       icon: 'book-open-page-variant-outline',
       title: 'Personal playbooks',
-      subtitle: 'Company playbooks pass to another admin.',
+      subtitle: 'Any you published for a company pass to another admin.',
     },
     {
       icon: 'account-outline',
       title: 'Profile and sign-in',
-      subtitle: 'You also leave your company.',
+      subtitle: 'You also leave your company, if you have one.',
     },
   ],
   keepCopy: 'Keep a copy first',

@@ -40,7 +40,7 @@ export const composerStrings = {
   noPlaybooksMessage: 'A playbook holds the messages you share. Load a starter or write your own.',
   openPlaybooks: 'Go to Playbooks',
   noItemsTitle: 'This playbook is empty',
-  noItemsMessage: 'Choose another playbook, or add a message to this one.',
+  noItemsMessage: 'Choose another playbook, or add an item to this one.',
   replaceEditsConfirmation: {
     title: 'Replace your edits?',
     message: 'You changed this message. Sharing another item replaces what you wrote.',
@@ -78,12 +78,8 @@ export const composerStrings = {
   sendAnyway: 'Send anyway',
   keepEditing: 'Keep editing',
 
-  addLink: 'Add a link',
-  changeLink: 'Change the link',
   formatLinkMissing: (kind: string): string =>
     `This ${kind.toLowerCase()} has no link yet. Add one before you share it.`,
-  linkSavedToItem: 'It will be saved to this item for next time.',
-  linkForThisShare: 'This is a company item, so the link is used for this message only.',
 
   followUp: 'Follow up in 3 days',
   formatKeptFollowUp: (due: string): string => `Already set: ${due}`,

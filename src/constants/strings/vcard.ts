@@ -2,8 +2,24 @@ import {formatCount, formatNumber, joinParts} from '../../utils/formatText';
 
 export const vcardStrings = {
   share: 'Share vCard',
-  introduction:
-    'Email your business card to your contacts, so they have your latest details. Each person gets their own email.',
+  explanationTitle: 'How it works',
+  explanation: [
+    {
+      icon: 'email-outline',
+      title: 'One email per contact',
+      subtitle: 'Your card is attached, ready to save',
+    },
+    {
+      icon: 'eye-outline',
+      title: 'You review it first',
+      subtitle: 'Read the message and leave anyone out',
+    },
+    {
+      icon: 'account-cancel-outline',
+      title: 'Opt-outs are respected',
+      subtitle: 'Anyone marked “Do not contact” is skipped',
+    },
+  ] as const,
   card: 'Your card',
   editProfile: 'Edit profile',
   completeProfile: 'Complete profile',
@@ -12,7 +28,7 @@ export const vcardStrings = {
   formatNextRun: (dateTime: string): string => `Next send allowed: ${dateTime}`,
 
   currentRun: 'Sending your vCard',
-  progress: 'Going through your contacts',
+  progress: 'Contacts so far',
   progressHelp: 'Sending carries on if you close the app.',
   lastRun: 'Last send',
   sent: 'Sent',

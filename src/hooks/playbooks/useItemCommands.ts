@@ -3,11 +3,13 @@ import {itemStrings, playbookStrings} from '../../constants/strings/playbooks';
 import {duplicatePlaybookItem} from '../../services/playbooks/addPlaybookItem';
 import {deletePlaybookItem} from '../../services/playbooks/deletePlaybookItem';
 import {movePlaybookItem, reorderPlaybookItem} from '../../services/playbooks/movePlaybookItem';
+import {updatePlaybookItem} from '../../services/playbooks/updatePlaybookItem';
 import {confirmDeletion} from '../../store/confirmations';
 import {showToast} from '../../store/toasts';
 import {useServiceMutation} from '../useServiceMutation';
 
 interface ItemCommands {
+  setItemLink(item: PlaybookItem, mediaUrl: string): void;
   duplicateItem(item: PlaybookItem): void;
   reorderItem(item: PlaybookItem, offset: number): void;
   moveItem(item: PlaybookItem, destination: Playbook): void;
@@ -16,6 +18,9 @@ interface ItemCommands {
 }
 
 export function useItemCommands(): ItemCommands {
+  const linkMutation = useServiceMutation((context, input: {itemId: string; mediaUrl: string}) =>
+    updatePlaybookItem(context, input.itemId, {mediaUrl: input.mediaUrl}),
+  );
   const duplicateMutation = useServiceMutation(duplicatePlaybookItem);
   const deleteMutation = useServiceMutation(deletePlaybookItem);
   const reorderMutation = useServiceMutation((context, input: {itemId: string; offset: number}) =>
@@ -30,6 +35,7 @@ export function useItemCommands(): ItemCommands {
   );
 
   return {
+    setItemLink: (item, mediaUrl) => linkMutation.mutate({itemId: item.id, mediaUrl}),
     duplicateItem: item => duplicateMutation.mutate(item.id),
     reorderItem: (item, offset) => reorderMutation.mutate({itemId: item.id, offset}),
     moveItem: (item, destination) => moveMutation.mutate({itemId: item.id, destination}),

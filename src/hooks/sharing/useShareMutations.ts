@@ -1,6 +1,5 @@
-import type {PlaybookItem, Share} from '@pitchfolio/domain';
+import type {Share} from '@pitchfolio/domain';
 import type {UseMutationResult} from '@tanstack/react-query';
-import {updatePlaybookItem} from '../../services/playbooks/updatePlaybookItem';
 import {addContactAddress, type NewAddress} from '../../services/sharing/addContactAddress';
 import {
   type Cancellation,
@@ -14,23 +13,12 @@ import {useServiceMutation} from '../useServiceMutation';
 
 export type {ShareRequest};
 
-interface ItemLink {
-  itemId: string;
-  mediaUrl: string;
-}
-
 export function useShareMessage(): UseMutationResult<Share, Error, ShareRequest> {
   return useServiceMutation(shareMessage);
 }
 
 export function useAddContactAddress(): UseMutationResult<string, Error, NewAddress> {
   return useServiceMutation(addContactAddress);
-}
-
-export function useSaveItemLink(): UseMutationResult<PlaybookItem, Error, ItemLink> {
-  return useServiceMutation((context, {itemId, mediaUrl}: ItemLink) =>
-    updatePlaybookItem(context, itemId, {mediaUrl}),
-  );
 }
 
 export function useSetIsCopyRequested(): UseMutationResult<void, Error, boolean> {

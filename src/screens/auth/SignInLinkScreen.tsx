@@ -1,8 +1,10 @@
 import {type ReactElement, useEffect} from 'react';
-import {Banner} from '../../components';
+import {Banner, Button} from '../../components';
+import {RequestError} from '../../components/RequestError';
 import {ResendCodeButton} from '../../components/ResendCodeButton';
 import {SubmitRequestButton} from '../../components/SubmitRequestButton';
 import {authStrings} from '../../constants/strings/auth';
+import {commonStrings} from '../../constants/strings/common';
 import {useEmailSignIn} from '../../hooks/auth/signInRequests';
 import {AuthLayout} from './AuthLayout';
 import type {SignedOutScreenProps} from './routes';
@@ -27,20 +29,28 @@ export function SignInLinkScreen({
       title={authStrings.linkTitle}
       message={authStrings.formatLinkMessage(link.email)}
       onBackToSignIn={navigation.popToTop}>
-      {link.purpose === 'confirmEmail' && !signIn.errorMessage && (
-        <Banner tone="warning" message={authStrings.passwordRemovalWarning} />
-      )}
-      <SubmitRequestButton
-        label={authStrings.signIn}
-        request={signIn}
-        onPress={() => submitRequest(link)}
-      />
-      {signIn.errorMessage && (
-        <ResendCodeButton
-          email={link.email}
-          purpose="signIn"
-          onSent={() => navigation.popTo('EnterCode', {email: link.email})}
-        />
+      {signIn.errorMessage ? (
+        <>
+          <RequestError message={signIn.errorMessage} />
+          <ResendCodeButton
+            variant="primary"
+            email={link.email}
+            purpose="signIn"
+            onSent={() => navigation.popTo('EnterCode', {email: link.email})}
+          />
+          <Button variant="tonal" label={commonStrings.retry} onPress={() => submitRequest(link)} />
+        </>
+      ) : (
+        <>
+          {link.purpose === 'confirmEmail' && (
+            <Banner tone="warning" message={authStrings.passwordRemovalWarning} />
+          )}
+          <SubmitRequestButton
+            label={authStrings.signIn}
+            request={signIn}
+            onPress={() => submitRequest(link)}
+          />
+        </>
       )}
     </AuthLayout>
   );

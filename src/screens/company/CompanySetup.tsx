@@ -2,14 +2,23 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {createCompanyRequestSchema, joinCompanyRequestSchema} from '@pitchfolio/domain';
 import {type ReactElement, useState} from 'react';
 import {useForm} from 'react-hook-form';
-import {Banner, Button, FormTextField, Screen, SegmentedControl, TopBar} from '../../components';
+import {View} from 'react-native';
+import {
+  Banner,
+  Button,
+  FormTextField,
+  Screen,
+  SectionTitle,
+  SegmentedControl,
+  TopBar,
+} from '../../components';
+import {InfoCard} from '../../components/InfoCard';
 import {companySetupStrings as strings, companyStrings} from '../../constants/strings/company';
 import {useCreateCompany, useJoinCompany} from '../../hooks/company/useCompanyMutations';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useProfile} from '../../hooks/useProfile';
 import {getErrorMessage} from '../../hooks/useServiceMutation';
-import {CompanyBenefits} from './CompanyBenefits';
 
 type SetupMode = 'join' | 'create';
 
@@ -93,7 +102,14 @@ export function CompanySetup(): ReactElement {
           onSubmitEditing={handleSubmit}
         />
       )}
-      <CompanyBenefits />
+      <View>
+        <SectionTitle
+          icon="office-building-outline"
+          title={strings.benefitsTitle}
+          isPadded={false}
+        />
+        <InfoCard rows={strings.benefits} />
+      </View>
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Banner, Button, Card, type IconName, Row, Screen, Text, TopBar} from '../../components';
+import {Banner, Button, Screen, Text, TopBar} from '../../components';
+import {InfoCard, type InfoRow} from '../../components/InfoCard';
 import {fileStrings} from '../../constants/strings/files';
 import {spacing} from '../../constants/theme';
 import type {FilePicker} from '../../hooks/files/useFilePicker';
@@ -9,7 +10,7 @@ interface ChooseFileScreenProps {
   title: string;
   heading: string;
   message: string;
-  details: readonly {icon: IconName; title: string; subtitle: string}[];
+  details: readonly InfoRow[];
   picker: FilePicker<unknown>;
 }
 
@@ -45,16 +46,7 @@ export function ChooseFileScreen({
           {message}
         </Text>
       </View>
-      <Card isPadded={false}>
-        {details.map((detail, index) => (
-          <Row
-            key={detail.title}
-            {...detail}
-            numberOfLines={0}
-            hasDivider={index < details.length - 1}
-          />
-        ))}
-      </Card>
+      <InfoCard rows={details} />
     </Screen>
   );
 }

@@ -48,6 +48,10 @@ export function ContactFileImportScreen({
           <Banner
             tone="warning"
             message={contactFileStrings.formatTruncatedCount(result.truncatedNumberCount)}
+            action={{
+              label: contactFileStrings.openNeedsFixing,
+              onPress: () => navigation.navigate('ListDetail', {listId: 'needsFixing'}),
+            }}
           />
         )}
         <SkippedRows format={file.format} skippedRows={result.skippedRows} />

@@ -1,10 +1,4 @@
-import {
-  collapseToSingleLine,
-  formatMediaUrl,
-  isMediaRequired,
-  type PlaybookItem,
-  renderTemplate,
-} from '@pitchfolio/domain';
+import {formatMediaUrl, isMediaRequired, type PlaybookItem} from '@pitchfolio/domain';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
@@ -15,13 +9,14 @@ import {itemStrings, playbookStrings} from '../../constants/strings/playbooks';
 import {sizes, spacing} from '../../constants/theme';
 import {createThemedStyles} from '../../hooks/useTheme';
 import {joinParts} from '../../utils/formatText';
-import {PLACEHOLDER_VALUES} from './placeholderValues';
+import {buildItemExcerpt} from './buildItemExcerpt';
 
 interface ItemCardProps {
   item: PlaybookItem;
   shareCount: number;
   isEditable: boolean;
   onOpen(): void;
+  onAddLink(): void;
   onShowOptions(): void;
   onShare(): void;
 }
@@ -31,6 +26,7 @@ export function ItemCard({
   shareCount,
   isEditable,
   onOpen,
+  onAddLink,
   onShowOptions,
   onShare,
 }: ItemCardProps): ReactElement {
@@ -38,7 +34,6 @@ export function ItemCard({
   const navigation = useNavigation();
   const {title, mediaUrl} = item;
   const kind = ITEM_KINDS[item.kind];
-  const excerpt = renderTemplate(item.body, {...PLACEHOLDER_VALUES, mediaUrl: null}).text;
 
   return (
     <Card isPadded={false} style={styles.card}>
@@ -58,7 +53,7 @@ export function ItemCard({
           </View>
         </View>
         <Text variant="compact" numberOfLines={2}>
-          {collapseToSingleLine(excerpt)}
+          {buildItemExcerpt(item.body)}
         </Text>
       </Touchable>
       <View style={styles.actions}>
@@ -78,9 +73,9 @@ export function ItemCard({
           {!mediaUrl && isEditable && isMediaRequired(item.kind) && (
             <Touchable
               aria-label={itemStrings.formatAddLink(title)}
-              onPress={onOpen}
+              onPress={onAddLink}
               style={styles.target}>
-              <Badge tone="warning" icon="link-variant-plus" label={itemStrings.needsLink} />
+              <Badge tone="warning" icon="link-variant-plus" label={itemStrings.addLink} />
             </Touchable>
           )}
         </View>

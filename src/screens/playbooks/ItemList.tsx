@@ -50,6 +50,7 @@ export function ItemList({playbook, items, isEditable}: ItemListProps): ReactEle
             onOpen={() =>
               isEditable ? editItem(item) : setSelection({item, sheetName: 'message'})
             }
+            onAddLink={() => setSelection({item, sheetName: 'link'})}
             onShowOptions={() => setSelection({item, sheetName: 'options'})}
             onShare={() => setSelection({item, sheetName: 'recipient'})}
           />

@@ -15,9 +15,10 @@ import {AUDIENCE_DESCRIPTIONS, itemStrings, mediaStrings} from '../../constants/
 import {useItemCommands} from '../../hooks/playbooks/useItemCommands';
 import {useMediaLink} from '../../hooks/playbooks/useMediaLink';
 import {usePlaybooks} from '../../hooks/playbooks/usePlaybooks';
+import {ItemLinkSheet} from './ItemLinkSheet';
 import {ItemPreview} from './ItemPreview';
 
-export type ItemSheetName = 'options' | 'message' | 'recipient' | 'destination';
+export type ItemSheetName = 'options' | 'message' | 'recipient' | 'destination' | 'link';
 
 interface ItemSheetsProps {
   playbook: Playbook;
@@ -130,6 +131,7 @@ export function ItemSheets({
         onClose={onClose}>
         <ItemPreview item={item} />
       </Sheet>
+      {sheetName === 'link' && <ItemLinkSheet item={item} onClose={onClose} />}
       <ContactPickerSheet
         isVisible={sheetName === 'recipient'}
         title={itemStrings.formatShareWith(title)}

@@ -50,7 +50,10 @@ export function PlaybookItemEditorScreen({
     {...values, mediaUrl},
     {...mergeValues, mediaUrl: mediaUrl ?? PLACEHOLDER_VALUES.mediaUrl},
   );
-  const smsLength = useMemo(() => formatSmsLength(measureSms(message.text)), [message.text]);
+  const smsLength = useMemo(
+    () => message.text && formatSmsLength(measureSms(message.text)),
+    [message.text],
+  );
   const actions: IconAction[] = item
     ? [
         {

@@ -35,6 +35,7 @@ export function ReorderItemsSheet({
             icon={ITEM_KINDS[item.kind].icon}
             title={item.title}
             subtitle={ITEM_KINDS[item.kind].label}
+            numberOfLines={2}
             trailingControl={
               <>
                 <IconButton

@@ -1,7 +1,7 @@
 import {selectDefaultPlaybook} from '@pitchfolio/domain';
 import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, useState} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Banner, EmptyState, Screen, SegmentedControl, TopBar} from '../../components';
 import {CHANNEL_LABELS, composerStrings} from '../../constants/strings/sharing';
 import {spacing} from '../../constants/theme';
@@ -9,8 +9,7 @@ import {getShortName} from '../../hooks/sharing/getShortName';
 import type {ComposerData} from '../../hooks/sharing/useComposerData';
 import {useSendForm} from '../../hooks/sharing/useSendForm';
 import {type ComposerStart, useShareDraft} from '../../hooks/sharing/useShareDraft';
-import {useIsKeyboardVisible} from '../../hooks/useIsKeyboardVisible';
-import {AddLinkSheet} from './AddLinkSheet';
+import {ItemLinkSheet} from '../playbooks/ItemLinkSheet';
 import {AddressField} from './AddressField';
 import {ComposerFooter} from './ComposerFooter';
 import {ComposerStrips} from './ComposerStrips';
@@ -35,7 +34,6 @@ export function Composer({data, start}: ComposerProps): ReactElement {
   const navigation = useNavigation();
   const draft = useShareDraft(data, start);
   const form = useSendForm(data, draft);
-  const isKeyboardVisible = useIsKeyboardVisible();
   const [chosenPlaybookId, setChosenPlaybookId] = useState<string>();
 
   const {message} = draft;
@@ -44,30 +42,27 @@ export function Composer({data, start}: ComposerProps): ReactElement {
   const playbook =
     playbooks.find(({id}) => id === (chosenPlaybookId ?? message?.item.playbookId)) ??
     selectDefaultPlaybook(playbooks, contact.industry, pastShares);
-  const strips = (
-    <>
-      {playbook && (
-        <ComposerStrips
-          data={data}
-          draft={draft}
-          playbook={playbook}
-          onChoosePlaybook={setChosenPlaybookId}
-        />
-      )}
-      {contact.isOptedOut && (
-        <Banner
-          tone="danger"
-          icon="account-cancel-outline"
-          message={composerStrings.formatOptedOut(name)}
-          style={styles.pinnedBanner}
-        />
-      )}
-    </>
+  const optOutBanner = contact.isOptedOut && (
+    <Banner
+      tone="danger"
+      icon="account-cancel-outline"
+      message={composerStrings.formatOptedOut(name)}
+      style={styles.pinnedBanner}
+    />
+  );
+  const strips = playbook && (
+    <ComposerStrips
+      data={data}
+      draft={draft}
+      playbook={playbook}
+      onChoosePlaybook={setChosenPlaybookId}
+    />
   );
 
   if (!message) {
     return (
-      <Screen topBar={topBar} strips={strips} isPadded={false}>
+      <Screen topBar={topBar} strips={optOutBanner} isPadded={false}>
+        {strips}
         {playbook ? (
           <ItemPicker playbook={playbook} pastShares={pastShares} onSelect={draft.selectItem} />
         ) : (
@@ -85,34 +80,39 @@ export function Composer({data, start}: ComposerProps): ReactElement {
     );
   }
 
-  // Above a small phone's keyboard, the strips and the switch would leave no room for the message.
-  const footer = (
-    <ComposerFooter
-      data={data}
-      channel={draft.channel}
-      form={form}
-      hasFollowUpSwitch={!isKeyboardVisible}
-    />
-  );
+  // The strips scroll: pinned, they would leave a small phone little room for the message.
   return (
-    <Screen key="message" topBar={topBar} strips={!isKeyboardVisible && strips} footer={footer}>
-      {draft.isRestored && <RestoredDraftBanner onDiscard={draft.discardEdits} />}
-      <SegmentedControl
-        options={CHANNEL_OPTIONS}
-        value={draft.channel}
-        onChange={draft.selectChannel}
-      />
-      <AddressField data={data} draft={draft} form={form} />
-      <MessageFields
-        key={message.item.id}
-        data={data}
-        draft={draft}
-        message={message}
-        errors={form.errors}
-      />
-      <MessageExtras data={data} message={message} form={form} channel={draft.channel} />
+    <Screen
+      key="message"
+      topBar={topBar}
+      strips={optOutBanner}
+      footer={<ComposerFooter data={data} channel={draft.channel} form={form} />}
+      isPadded={false}>
+      {strips}
+      <View style={styles.fields}>
+        {draft.isRestored && <RestoredDraftBanner onDiscard={draft.discardEdits} />}
+        <SegmentedControl
+          options={CHANNEL_OPTIONS}
+          value={draft.channel}
+          onChange={draft.selectChannel}
+        />
+        <AddressField data={data} draft={draft} form={form} />
+        <MessageFields
+          key={message.item.id}
+          data={data}
+          draft={draft}
+          message={message}
+          errors={form.errors}
+        />
+        <MessageExtras data={data} message={message} form={form} channel={draft.channel} />
+      </View>
       {form.openSheet === 'addLink' && (
-        <AddLinkSheet item={message.item} draft={draft} onClose={() => form.setOpenSheet(null)} />
+        <ItemLinkSheet
+          item={message.item}
+          initialUrl={message.mediaUrl}
+          onSave={mediaUrl => draft.editMessage({mediaUrl})}
+          onClose={() => form.setOpenSheet(null)}
+        />
       )}
     </Screen>
   );
@@ -120,4 +120,5 @@ export function Composer({data, start}: ComposerProps): ReactElement {
 
 const styles = StyleSheet.create({
   pinnedBanner: {borderRadius: 0, paddingLeft: spacing.lg},
+  fields: {gap: spacing.md, padding: spacing.lg, paddingTop: spacing.md},
 });

@@ -7,31 +7,28 @@ import {spacing} from '../../constants/theme';
 import type {ComposerData} from '../../hooks/sharing/useComposerData';
 import type {SendForm} from '../../hooks/sharing/useSendForm';
 import {useCurrentMinute} from '../../hooks/useCurrentMinute';
+import {useIsKeyboardVisible} from '../../hooks/useIsKeyboardVisible';
 import {formatDateTime} from '../../utils/formatTime';
 
 interface ComposerFooterProps {
   data: ComposerData;
   channel: Channel;
   form: SendForm;
-  hasFollowUpSwitch: boolean;
 }
 
-export function ComposerFooter({
-  data,
-  channel,
-  form,
-  hasFollowUpSwitch,
-}: ComposerFooterProps): ReactElement {
+export function ComposerFooter({data, channel, form}: ComposerFooterProps): ReactElement {
   const {contact, scheduledFollowUp} = data;
   const now = useCurrentMinute();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const describeFollowUp = form.isFollowUpRequested
     ? composerStrings.formatReplacedFollowUp
     : composerStrings.formatKeptFollowUp;
 
   return (
     <>
-      {hasFollowUpSwitch && (
-        <View style={styles.switch}>
+      {/* Above a small phone's keyboard, the switch would leave no room for the message. */}
+      {!isKeyboardVisible && (
+        <View style={scheduledFollowUp ? styles.twoLineSwitch : styles.oneLineSwitch}>
           <SwitchRow
             icon="calendar-clock-outline"
             label={composerStrings.followUp}
@@ -57,5 +54,6 @@ export function ComposerFooter({
 }
 
 const styles = StyleSheet.create({
-  switch: {marginTop: -spacing.sm, marginBottom: -spacing.xs},
+  oneLineSwitch: {marginTop: -spacing.sm, marginBottom: -spacing.xs},
+  twoLineSwitch: {marginTop: -spacing.xs},
 });

@@ -53,14 +53,15 @@ export function ComposerStrips({
         accessibilityLabel={`${composerStrings.playbook}: ${playbook.name}`}
         onPress={() => setOpenSheet('playbook')}
       />
-      {item ? (
+      {item && (
         <SelectorStrip
           icon={ITEM_KINDS[item.kind].icon}
           label={item.title}
           accessibilityLabel={`${composerStrings.item}: ${item.title}`}
           onPress={() => setOpenSheet('item')}
         />
-      ) : (
+      )}
+      {!item && playbook.items.length > 0 && (
         <SectionTitle icon="send-outline" title={composerStrings.chooseItem} />
       )}
 

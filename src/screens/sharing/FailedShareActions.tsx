@@ -39,6 +39,7 @@ export function FailedShareActions({details, contactId}: FailedShareActionsProps
   const navigation = useNavigation();
   const retryShare = useRetryShare();
   const dismissFailure = useDismissShareFailure();
+  const isEditPreferred = details.hasItem && share.failureReason === 'addressFailure';
 
   async function handleRetry(): Promise<void> {
     if (await confirmRetry(share)) {
@@ -57,9 +58,14 @@ export function FailedShareActions({details, contactId}: FailedShareActionsProps
   return (
     <ButtonRow>
       {details.hasItem && (
-        <Button variant="tonal" label={shareStatusStrings.editAndResend} onPress={openInComposer} />
+        <Button
+          variant={isEditPreferred ? 'primary' : 'tonal'}
+          label={shareStatusStrings.editAndResend}
+          onPress={openInComposer}
+        />
       )}
       <Button
+        variant={isEditPreferred ? 'tonal' : 'primary'}
         icon="refresh"
         label={shareStatusStrings.retry}
         isBusy={retryShare.isPending}

@@ -10,6 +10,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Banner, Button, Card, Checkbox, Icon, IconButton, Row} from '../../components';
 import {ITEM_KINDS} from '../../constants/itemKinds';
+import {itemStrings} from '../../constants/strings/playbooks';
 import {composerStrings} from '../../constants/strings/sharing';
 import {spacing} from '../../constants/theme';
 import {describeUnfilledFields} from '../../hooks/sharing/describeUnfilledFields';
@@ -57,7 +58,7 @@ export function MessageExtras({data, message, channel, form}: MessageExtrasProps
         <Banner
           icon="link-variant-plus"
           message={composerStrings.formatLinkMissing(kind.label)}
-          action={{label: composerStrings.addLink, onPress: openLinkSheet}}
+          action={{label: itemStrings.addLink, onPress: openLinkSheet}}
         />
       )}
       {mediaUrl !== null && (
@@ -73,7 +74,7 @@ export function MessageExtras({data, message, channel, form}: MessageExtrasProps
                 <IconButton
                   variant="tonal"
                   icon="pencil-outline"
-                  label={composerStrings.changeLink}
+                  label={itemStrings.changeLink}
                   onPress={openLinkSheet}
                 />
               )

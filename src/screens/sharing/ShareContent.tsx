@@ -1,8 +1,9 @@
 import {formatPhoneNumber} from '@pitchfolio/domain';
 import {useNavigation} from '@react-navigation/native';
-import type {ReactElement, ReactNode} from 'react';
+import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Avatar, Card, Row, SectionTitle, Text} from '../../components';
+import {PropertyRow} from '../../components/PropertyRow';
 import {ShareStatusBadge} from '../../components/ShareStatusBadge';
 import {shareStatusStrings} from '../../constants/strings/shareStatus';
 import {CHANNEL_LABELS, composerStrings} from '../../constants/strings/sharing';
@@ -12,19 +13,6 @@ import {useCurrentMinute} from '../../hooks/useCurrentMinute';
 import {useRegionCode} from '../../hooks/useProfile';
 import {formatDateTime} from '../../utils/formatTime';
 import {useCopyTextAction} from './useCopyTextAction';
-
-function Property({label, children}: {label: string; children: ReactNode}): ReactElement {
-  return (
-    <View accessible style={styles.property}>
-      <Text variant="secondary" style={styles.propertyLabel}>
-        {label}
-      </Text>
-      <View style={styles.propertyValue}>
-        {typeof children === 'string' ? <Text variant="compact">{children}</Text> : children}
-      </View>
-    </View>
-  );
-}
 
 /** What was sent, where, when, and with what result. */
 export function ShareContent({record}: {record: ShareRecord}): ReactElement {
@@ -47,14 +35,16 @@ export function ShareContent({record}: {record: ShareRecord}): ReactElement {
           onPress={contactId ? () => navigation.navigate('ContactDetail', {contactId}) : undefined}
         />
         <View style={styles.properties}>
-          <Property label={shareStatusStrings.status}>
+          <PropertyRow label={shareStatusStrings.status}>
             <ShareStatusBadge share={share} />
-          </Property>
-          <Property label={composerStrings.item}>{share.itemTitle}</Property>
-          <Property label={shareStatusStrings.channel}>{CHANNEL_LABELS[share.channel]}</Property>
-          <Property label={shareStatusStrings.time}>
+          </PropertyRow>
+          <PropertyRow label={composerStrings.item}>{share.itemTitle}</PropertyRow>
+          <PropertyRow label={shareStatusStrings.channel}>
+            {CHANNEL_LABELS[share.channel]}
+          </PropertyRow>
+          <PropertyRow label={shareStatusStrings.time}>
             {formatDateTime(share.sentAt ?? share.createdAt, now)}
-          </Property>
+          </PropertyRow>
         </View>
       </Card>
       <View>
@@ -79,8 +69,5 @@ export function ShareContent({record}: {record: ShareRecord}): ReactElement {
 
 const styles = StyleSheet.create({
   properties: {gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md},
-  property: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  propertyLabel: {minWidth: 64},
-  propertyValue: {flex: 1, alignItems: 'flex-start'},
   message: {gap: spacing.md},
 });

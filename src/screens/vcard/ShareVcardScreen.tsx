@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {Banner, Button, Screen, SectionTitle, Text, TopBar} from '../../components';
 import {ConfirmEmailBanner} from '../../components/ConfirmEmailBanner';
+import {InfoCard} from '../../components/InfoCard';
 import {SessionExpiredBanner} from '../../components/SessionExpiredBanner';
 import {profileStrings} from '../../constants/strings/profile';
 import {vcardStrings} from '../../constants/strings/vcard';
@@ -61,13 +62,7 @@ export function ShareVcardScreen({navigation}: StackScreenProps<'ShareVcard'>): 
         />
       )}
       <ConfirmEmailBanner />
-      {profile.vcardRun ? (
-        <VcardRunStatus run={profile.vcardRun} />
-      ) : (
-        <Text variant="compact" color="textSecondary">
-          {vcardStrings.introduction}
-        </Text>
-      )}
+      {profile.vcardRun && <VcardRunStatus run={profile.vcardRun} />}
       <View>
         <SectionTitle
           icon="card-account-details-outline"
@@ -76,6 +71,14 @@ export function ShareVcardScreen({navigation}: StackScreenProps<'ShareVcard'>): 
           isPadded={false}
         />
         <ProfileCard />
+      </View>
+      <View>
+        <SectionTitle
+          icon="information-outline"
+          title={vcardStrings.explanationTitle}
+          isPadded={false}
+        />
+        <InfoCard rows={vcardStrings.explanation} />
       </View>
     </Screen>
   );

@@ -2,6 +2,7 @@ import {buildSignature, buildVcardMessage, getDisplayName} from '@pitchfolio/dom
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {Card, SectionTitle, Text} from '../../components';
+import {PropertyRow} from '../../components/PropertyRow';
 import {vcardStrings} from '../../constants/strings/vcard';
 import {spacing} from '../../constants/theme';
 import {useAccountEmail} from '../../hooks/auth/useAccountEmail';
@@ -19,11 +20,6 @@ export function VcardEmailPreview({excludedIds}: {excludedIds: string[]}): React
     ({contact}) => !excludedIds.includes(contact.id),
   );
   const {subject, text, fileName} = buildVcardMessage(profile, recipient?.contact.firstName ?? '');
-  const headers = [
-    [vcardStrings.from, vcardStrings.formatSender(profile.name)],
-    [vcardStrings.replyTo, accountEmail],
-    [vcardStrings.subject, subject],
-  ];
 
   return (
     <View>
@@ -37,16 +33,11 @@ export function VcardEmailPreview({excludedIds}: {excludedIds: string[]}): React
         isPadded={false}
       />
       <Card style={styles.card}>
-        {headers.map(([label, value]) => (
-          <View key={label} style={styles.header}>
-            <Text variant="secondary" style={styles.headerLabel}>
-              {label}
-            </Text>
-            <Text variant="label" style={styles.headerValue}>
-              {value}
-            </Text>
-          </View>
-        ))}
+        <PropertyRow label={vcardStrings.from}>
+          {vcardStrings.formatSender(profile.name)}
+        </PropertyRow>
+        <PropertyRow label={vcardStrings.replyTo}>{accountEmail}</PropertyRow>
+        <PropertyRow label={vcardStrings.subject}>{subject}</PropertyRow>
         <View style={styles.body}>
           <Text variant="compact">{text}</Text>
           <Text variant="secondary">{buildSignature({...profile, email: accountEmail})}</Text>
@@ -60,9 +51,6 @@ export function VcardEmailPreview({excludedIds}: {excludedIds: string[]}): React
 
 const useStyles = createThemedStyles(colors => ({
   card: {gap: spacing.xs, marginBottom: spacing.xs},
-  header: {flexDirection: 'row', gap: spacing.sm},
-  headerLabel: {minWidth: 64},
-  headerValue: {flex: 1, minWidth: 0},
   body: {
     gap: spacing.md,
     marginTop: spacing.sm,

@@ -4,40 +4,44 @@ import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {Button, Sheet} from '../../components';
 import {commonStrings} from '../../constants/strings/common';
-import {composerStrings} from '../../constants/strings/sharing';
-import type {DraftControl} from '../../hooks/sharing/useShareDraft';
-import {useSaveItemLink} from '../../hooks/sharing/useShareMutations';
+import {itemStrings} from '../../constants/strings/playbooks';
+import {useItemCommands} from '../../hooks/playbooks/useItemCommands';
 import {useProfile} from '../../hooks/useProfile';
-import {MediaLinkField} from '../playbooks/MediaLinkField';
+import {MediaLinkField} from './MediaLinkField';
 
-interface AddLinkSheetProps {
+interface ItemLinkSheetProps {
   item: PlaybookItem;
-  draft: DraftControl;
+  initialUrl?: string | null;
+  onSave?(mediaUrl: string): void;
   onClose(): void;
 }
 
-/** Asks for an item's missing link. The user's own item keeps it. */
-export function AddLinkSheet({item, draft, onClose}: AddLinkSheetProps): ReactElement {
+/** Asks for an item's missing link, and stores it in an item that the user owns. */
+export function ItemLinkSheet({
+  item,
+  initialUrl,
+  onSave,
+  onClose,
+}: ItemLinkSheetProps): ReactElement {
   const isOwnItem = item.ownerId === useProfile().id;
-  const typedUrl = draft.message?.mediaUrl ?? '';
-  const saveItemLink = useSaveItemLink();
+  const {setItemLink} = useItemCommands();
   const form = useForm({
     resolver: zodResolver(shareLinkFormSchema),
-    defaultValues: {mediaUrl: typedUrl},
+    defaultValues: {mediaUrl: initialUrl ?? ''},
   });
   const submitForm = form.handleSubmit(({mediaUrl}) => {
-    draft.editMessage({mediaUrl});
     if (isOwnItem) {
-      saveItemLink.mutate({itemId: item.id, mediaUrl});
+      setItemLink(item, mediaUrl);
     }
+    onSave?.(mediaUrl);
     onClose();
   });
 
   return (
     <Sheet
       isVisible
-      title={typedUrl ? composerStrings.changeLink : composerStrings.addLink}
-      subtitle={isOwnItem ? composerStrings.linkSavedToItem : composerStrings.linkForThisShare}
+      title={initialUrl ? itemStrings.changeLink : itemStrings.addLink}
+      subtitle={isOwnItem ? itemStrings.formatLinkSaved(item.title) : itemStrings.linkNotSaved}
       isDirty={form.formState.isDirty}
       footer={<Button label={commonStrings.save} onPress={submitForm} />}
       onClose={onClose}>
