@@ -15,7 +15,7 @@ import type {Unsubscribe} from '../utils/emitter';
 import {callFunction} from './callFunction';
 import type {FirebaseClient} from './firebaseClient';
 
-export interface SignInResult {
+interface SignInResult {
   isPasswordRemoved: boolean;
 }
 

@@ -43,6 +43,11 @@ export function isConnectionError(error: unknown): boolean {
   return CONNECTION_ERROR_CODES.includes(getErrorCode(error) ?? '');
 }
 
+/** True when a commit lost to a concurrent write of the same documents, and can be repeated. */
+export function isContentionError(error: unknown): boolean {
+  return getErrorCode(error) === 'aborted';
+}
+
 /** True for a refusal whose cause is either the request or an ended session. */
 export function isAccessError(error: unknown): boolean {
   return ACCESS_ERROR_CODES.includes(getErrorCode(error) ?? '');

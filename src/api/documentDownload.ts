@@ -32,7 +32,7 @@ export type RemoteDocument<Name extends CollectionName> =
   | {id: string; state: 'present'; document: DocumentOf<Name>}
   | {id: string; state: 'deleted' | 'missing' | 'unreadable'};
 
-export interface RemotePage<Name extends CollectionName> {
+interface RemotePage<Name extends CollectionName> {
   documents: RemoteDocument<Name>[];
   /** The cursor of each document. */
   cursors: DownloadCursor[];

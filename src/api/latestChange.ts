@@ -2,10 +2,12 @@ import type {CollectionName} from '@pitchfolio/domain';
 import {
   collection as getCollectionReference,
   documentId,
+  endBefore,
   limit,
   onSnapshot,
   orderBy,
   query,
+  Timestamp,
   where,
 } from 'firebase/firestore';
 import type {Unsubscribe} from '../utils/emitter';
@@ -19,18 +21,23 @@ interface LatestChangeObserver {
   onError(): void;
 }
 
-/** Reports the cursor of the collection's most recent change, at the cost of one read a batch. */
+/** Reports the most recent change after `cursor`, at the cost of one read a batch. */
 export function listenToLatestChange(
   account: AccountConnection,
   collection: CollectionName,
+  cursor: DownloadCursor | null,
   observer: LatestChangeObserver,
 ): Unsubscribe {
+  const bounds = cursor
+    ? [endBefore(new Timestamp(cursor.seconds, cursor.nanoseconds), cursor.documentId)]
+    : [];
   return onSnapshot(
     query(
       getCollectionReference(account.firebase.firestore, collection),
       where('ownerId', '==', account.userId),
       orderBy('syncedAt', 'desc'),
       orderBy(documentId(), 'desc'),
+      ...bounds,
       limit(1),
     ),
     {includeMetadataChanges: true},

@@ -29,14 +29,28 @@ export function listenToChanges(
     }
   }
 
-  const unsubscribers = COLLECTION_NAMES.map(collection =>
-    listenToLatestChange(context, collection, {
-      onLatestChange: latestChange =>
-        compareWithCursor(collection, latestChange).catch(context.reportError),
-      // All listeners share one connection, so one of them reports it.
-      onConnectionChange: collection === 'users' ? observer.onConnectionChange : undefined,
-      onError: observer.onError,
-    }),
-  );
-  return () => unsubscribers.forEach(unsubscribe => unsubscribe());
+  const unsubscribers: Unsubscribe[] = [];
+  let isStopped = false;
+
+  async function listenToCollection(collection: CollectionName): Promise<void> {
+    const cursor = await findLatestCursor(context, state, collection);
+    if (isStopped) {
+      return;
+    }
+    unsubscribers.push(
+      listenToLatestChange(context, collection, cursor, {
+        onLatestChange: latestChange =>
+          compareWithCursor(collection, latestChange).catch(context.reportError),
+        // All listeners share one connection, so one of them reports it.
+        onConnectionChange: collection === 'users' ? observer.onConnectionChange : undefined,
+        onError: observer.onError,
+      }),
+    );
+  }
+
+  Promise.all(COLLECTION_NAMES.map(listenToCollection)).catch(context.reportError);
+  return () => {
+    isStopped = true;
+    unsubscribers.forEach(unsubscribe => unsubscribe());
+  };
 }

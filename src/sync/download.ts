@@ -15,7 +15,7 @@ import {applyRemoteDocuments} from './applyRemoteDocuments';
 import {type DownloadState, MAX_COMMIT_DELAY_MS} from './downloadState';
 import type {SyncContext} from './syncContext';
 
-export const DOWNLOAD_PAGE_SIZE = 250;
+export const DOWNLOAD_PAGE_SIZE = 125;
 
 function getCursorKey(collection: CollectionName): string {
   return `downloadCursor.${collection}`;

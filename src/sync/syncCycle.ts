@@ -22,7 +22,8 @@ async function downloadChanges(
   tracker: StatusTracker,
   state: DownloadState,
 ): Promise<void> {
-  function addRestoreProgress(documentCount: number): void {
+  function recordPage(documentCount: number): void {
+    tracker.update({isServerReachable: true});
     const {isRestored, restoreProgress} = tracker.getConditions();
     if (!isRestored) {
       const completedCount = restoreProgress.completedCount + documentCount;
@@ -35,7 +36,7 @@ async function downloadChanges(
   await refetchDocuments(context, await listDocumentsToRefetch(context.database));
   while (state.changedCollections.size > 0) {
     const downloads = [...state.changedCollections].map(collection =>
-      downloadCollection(context, state, collection, addRestoreProgress),
+      downloadCollection(context, state, collection, recordPage),
     );
     state.changedCollections.clear();
     // After one fails, the others must end too before the next cycle uploads.

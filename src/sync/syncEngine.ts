@@ -4,6 +4,7 @@ import {
   fetchIsSessionValid,
   isAccessError,
   isConnectionError,
+  isContentionError,
   setFirestoreOnline,
   subscribeToIdentity,
 } from '../api/connection';
@@ -18,7 +19,7 @@ import type {SyncContext} from './syncContext';
 import {readIsRestored, runSyncCycle} from './syncCycle';
 import type {SyncControl} from './syncStatus';
 
-export interface SyncEngine extends SyncControl {
+interface SyncEngine extends SyncControl {
   start(): Unsubscribe;
 }
 
@@ -117,7 +118,7 @@ export async function createSyncEngine(context: SyncContext): Promise<SyncEngine
   function handleCycleFailure(error: unknown): void {
     if (isConnectionError(error)) {
       tracker.update({isServerReachable: false});
-    } else {
+    } else if (!isContentionError(error)) {
       tracker.update({hasFailed: true});
       context.reportError(error);
     }
