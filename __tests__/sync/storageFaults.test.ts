@@ -2,6 +2,7 @@ import {countOutboxEntries} from '../../src/database/repositories/outbox';
 import {updateContact} from '../../src/services/contacts/updateContact';
 import {createNote} from '../../src/services/notes/createNote';
 import type {ServiceContext} from '../../src/services/context';
+import {openAccount} from '../../src/services/session/openAccount';
 import {syncClients} from '../support/testClient';
 import {createTestContext, insertTestContact} from '../support/testContext';
 import {createTwoPhones, readLocalContact, readLocalDocuments} from './support/documents';
@@ -59,4 +60,21 @@ it('downloads a page again when storing it failed', async () => {
 
   expect(stateWhileFull).toBe('failed');
   expect(await readLocalDocuments(secondPhone, 'notes')).toHaveLength(1);
+});
+
+it('closes the database when opening the account fails', async () => {
+  const context = await createTestContext();
+  const connection = await context.adapters.sqlite.openDatabase('failing.sqlite');
+  const close = jest.fn(connection.close);
+  jest.spyOn(context.adapters.sqlite, 'openDatabase').mockResolvedValue({
+    close,
+    execute: (sql, parameters) =>
+      sql.includes('INTO deviceState')
+        ? Promise.reject(new Error('disk I/O error'))
+        : connection.execute(sql, parameters),
+  });
+
+  await expect(openAccount(context, context.userId)).rejects.toThrow('disk I/O error');
+
+  expect(close).toHaveBeenCalledTimes(1);
 });

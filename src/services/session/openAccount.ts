@@ -33,13 +33,12 @@ function getOrCreateInstallId(database: Database): Promise<string> {
   });
 }
 
-/** Opens the database of `userId` and starts its sync. It waits for no network request. */
-export async function openAccount(
+async function startAccount(
   dependencies: AccountDependencies,
   userId: string,
+  database: Database,
 ): Promise<OpenAccount> {
   const {adapters, firebase, showNotice} = dependencies;
-  const database = await openDatabase(adapters.sqlite, getDatabaseFileName(userId));
   const installId = await getOrCreateInstallId(database);
   const sync = await createSyncEngine({
     userId,
@@ -61,4 +60,19 @@ export async function openAccount(
       return database.close();
     },
   };
+}
+
+/** Opens the database of `userId` and starts its sync. It waits for no network request. */
+export async function openAccount(
+  dependencies: AccountDependencies,
+  userId: string,
+): Promise<OpenAccount> {
+  const database = await openDatabase(dependencies.adapters.sqlite, getDatabaseFileName(userId));
+  try {
+    return await startAccount(dependencies, userId, database);
+  } catch (error) {
+    // The phone's SQLite driver refuses to open a file twice, so a retry needs it closed.
+    await database.close();
+    throw error;
+  }
 }
