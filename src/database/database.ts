@@ -1,4 +1,5 @@
 import type {SqliteAdapter, SqliteConnection, SqlValue} from '../platform';
+import {yieldToEventLoop} from '../utils/chunks';
 import {createEmitter, type Unsubscribe} from '../utils/emitter';
 import {createId} from '../utils/ids';
 import {applyMigrations} from './migrations';
@@ -31,6 +32,8 @@ export interface Database extends Queryable {
     options?: TransactionOptions,
   ): Promise<Result>;
   subscribe(listener: (changedTables: Set<string>) => void): Unsubscribe;
+  /** Resolves once a turn of the event loop has queued no work, or after MAX_IDLE_WAIT_MS. */
+  waitUntilIdle(): Promise<void>;
   /** Finishes the queued work. Later calls reject with DatabaseClosedError. */
   close(): Promise<void>;
 }
@@ -39,12 +42,19 @@ export class DatabaseClosedError extends Error {
   name = 'DatabaseClosedError';
 }
 
-const PRAGMAS = [
+declare const performance: {now(): number};
+
+const MAX_IDLE_WAIT_MS = 250;
+
+export const PRAGMAS = [
   'PRAGMA journal_mode = WAL',
   // A commit lost to a power cut would make the outbox reuse an uploaded sequence number.
   'PRAGMA synchronous = FULL',
   'PRAGMA secure_delete = ON',
   'PRAGMA temp_store = MEMORY',
+  // 16 MB each. With the defaults, an import rereads index pages and checkpoints every other commit.
+  'PRAGMA cache_size = -16000',
+  'PRAGMA wal_autocheckpoint = 4000',
 ];
 
 async function runAtomically<Result>(
@@ -89,6 +99,16 @@ export async function openDatabase(sqlite: SqliteAdapter, fileName: string): Pro
     return result;
   }
 
+  async function waitUntilIdle(): Promise<void> {
+    const deadline = performance.now() + MAX_IDLE_WAIT_MS;
+    let awaitedTask;
+    while (awaitedTask !== lastTask && performance.now() < deadline) {
+      awaitedTask = lastTask;
+      await Promise.allSettled([awaitedTask]);
+      await yieldToEventLoop();
+    }
+  }
+
   async function commitTransaction<Result>(
     work: (transaction: Transaction) => Promise<Result>,
     options?: TransactionOptions,
@@ -122,6 +142,7 @@ export async function openDatabase(sqlite: SqliteAdapter, fileName: string): Pro
     query: (sql, parameters) => enqueueTask(() => connection.execute(sql, parameters)),
     runTransaction: (work, options) => enqueueTask(() => commitTransaction(work, options)),
     subscribe: commits.subscribe,
+    waitUntilIdle,
     close() {
       const closing = enqueueTask(() => connection.close());
       isClosed = true;

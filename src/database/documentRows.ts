@@ -3,7 +3,7 @@ import type {Transaction} from './database';
 import {IN_LIST} from './documents';
 import {deleteContactIndexRows, storeContactIndexRows} from './repositories/contactIndex';
 import {deleteDraftsOfDocuments} from './repositories/drafts';
-import {deleteSearchTexts, storeSearchTexts} from './repositories/searchTexts';
+import {storeSearchableRows} from './repositories/searchTexts';
 
 // These functions add no outbox entry, so they are for the server's data. Edits use writes.ts.
 
@@ -16,6 +16,9 @@ export async function storeDocumentRows<Name extends CollectionName>(
   if (documents.length === 0) {
     return;
   }
+  if (collection === 'history' || collection === 'notes') {
+    return storeSearchableRows(transaction, collection, documents as (HistoryItem | Note)[]);
+  }
   await transaction.write(
     collection,
     `INSERT INTO ${collection} (id, document) SELECT value ->> 'id', value FROM json_each(?) WHERE true
@@ -24,9 +27,6 @@ export async function storeDocumentRows<Name extends CollectionName>(
   );
   if (collection === 'contacts') {
     await storeContactIndexRows(transaction, documents as Contact[]);
-  }
-  if (collection === 'history' || collection === 'notes') {
-    await storeSearchTexts(transaction, documents as (HistoryItem | Note)[]);
   }
 }
 
@@ -44,9 +44,6 @@ export async function deleteDocumentRows(
   ]);
   if (collection === 'contacts') {
     await deleteContactIndexRows(transaction, ids);
-  }
-  if (collection === 'history' || collection === 'notes') {
-    await deleteSearchTexts(transaction, ids);
   }
   if (collection === 'contacts' || collection === 'notes') {
     await deleteDraftsOfDocuments(transaction, ids);

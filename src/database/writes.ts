@@ -1,9 +1,9 @@
 import {
-  COLLECTION_SCHEMAS,
   type CollectionName,
   createPatch,
   type DocumentOf,
   type DocumentWrite,
+  getCompiledSchema,
   parseInput,
 } from '@pitchfolio/domain';
 import type {Transaction} from './database';
@@ -21,7 +21,7 @@ export type DocumentChanges<Name extends CollectionName> = Partial<
   Omit<DocumentOf<Name>, 'id' | 'ownerId'>
 >;
 
-export interface DocumentUpdate<Name extends CollectionName> {
+interface DocumentUpdate<Name extends CollectionName> {
   /** As read in the same transaction. */
   document: DocumentOf<Name>;
   changes: DocumentChanges<Name>;
@@ -31,7 +31,7 @@ function validateDocument<Name extends CollectionName>(
   collection: Name,
   document: DocumentOf<Name>,
 ): DocumentOf<Name> {
-  return parseInput(COLLECTION_SCHEMAS[collection], document) as DocumentOf<Name>;
+  return parseInput(getCompiledSchema(collection), document);
 }
 
 /** Throws an InputError when a document is outside its schema's limits. */

@@ -1,4 +1,4 @@
-import type {z} from 'zod';
+import {z} from 'zod';
 import {contactSchema} from './contact';
 import {historyItemSchema} from './historyItem';
 import {listSchema} from './list';
@@ -32,6 +32,16 @@ export type CollectionName = keyof typeof COLLECTION_SCHEMAS;
 export type DocumentOf<Name extends CollectionName> = z.infer<(typeof COLLECTION_SCHEMAS)[Name]>;
 
 export const COLLECTION_NAMES = Object.keys(COLLECTION_SCHEMAS) as CollectionName[];
+
+const compiledSchemas: Partial<Record<CollectionName, z.ZodType>> = {};
+
+/** Returns the schema of `collection`, compiled on first use because bulk work validates each row. */
+export function getCompiledSchema<Name extends CollectionName>(
+  collection: Name,
+): z.ZodType<DocumentOf<Name>> {
+  compiledSchemas[collection] ??= z.compile(COLLECTION_SCHEMAS[collection]);
+  return compiledSchemas[collection] as z.ZodType<DocumentOf<Name>>;
+}
 
 /** The collections whose documents extend ContactRecord. */
 export const CONTACT_RECORD_COLLECTIONS = ['history', 'notes', 'actions', 'followUps'] as const;

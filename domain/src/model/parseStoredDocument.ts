@@ -1,4 +1,4 @@
-import {COLLECTION_SCHEMAS, type CollectionName, type DocumentOf} from './collections';
+import {type CollectionName, type DocumentOf, getCompiledSchema} from './collections';
 import {type DocumentFields, ORDERED_ELEMENT_FIELDS, sortElements} from './documentPatch';
 
 /**
@@ -10,7 +10,7 @@ export function parseStoredDocument<Name extends CollectionName>(
   id: string,
   data: DocumentFields,
 ): DocumentOf<Name> | null {
-  const result = COLLECTION_SCHEMAS[collection].safeParse({...data, id});
+  const result = getCompiledSchema(collection).safeParse({...data, id});
   if (!result.success) {
     return null;
   }

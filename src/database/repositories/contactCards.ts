@@ -10,6 +10,7 @@ import {IN_LIST, selectDocuments} from '../documents';
 import {buildPage, type Page, PAGE_SIZE} from '../pages';
 import {buildContactListSource, type ContactListScope} from './contactLists';
 import {findSurvivingContact} from './contacts';
+import {findSearchCandidates} from './contactTrigrams';
 import {getEmailScores} from './emailScores';
 
 export interface ContactCardData {
@@ -28,7 +29,7 @@ export interface ContactCursor {
   contactId: string;
 }
 
-/** Returns the page of contacts after `cursor` that match `filter`, in one query. */
+/** Returns the page of contacts after `cursor` that match `filter`. */
 export async function readContactPage(
   source: Queryable,
   filter: ContactFilter,
@@ -44,6 +45,11 @@ export async function readContactPage(
   const terms = getContactSearchTerms(filter.searchQuery ?? '');
   const conditions = [`(${where})`, ...terms.map(() => 'instr(contactIndex.searchText, ?)')];
   const parameters = [...listParameters, ...terms];
+  const candidatesJson = await findSearchCandidates(source, terms);
+  if (candidatesJson) {
+    conditions.push(`contactIndex.rowId ${IN_LIST}`);
+    parameters.push(candidatesJson);
+  }
   if (cursor) {
     // SQLite cannot seek an expression index by a row value alone, hence the first comparison.
     conditions.push(`${sortValue} >= ? AND (${sortValue}, ${contactId}) > (?, ?)`);
@@ -51,10 +57,11 @@ export async function readContactPage(
   }
 
   const rows = await source.query<ContactCursor & {document: string}>(
-    `SELECT ${sortValue} AS sortValue, ${contactId} AS contactId,
-       (SELECT document FROM contacts WHERE contacts.id = ${contactId}) AS document
-     FROM ${from} WHERE ${conditions.join(' AND ')}
-     ORDER BY ${sortValue}, ${contactId} LIMIT ${PAGE_SIZE}`,
+    `SELECT sortValue, contactId, (SELECT document FROM contacts WHERE rowId = page.rowId) AS document
+     FROM (
+       SELECT ${sortValue} AS sortValue, ${contactId} AS contactId, contactIndex.rowId AS rowId
+       FROM ${from} WHERE ${conditions.join(' AND ')} ORDER BY 1, 2 LIMIT ${PAGE_SIZE}
+     ) AS page ORDER BY 1, 2`,
     parameters,
   );
   const {nextCursor} = buildPage(rows, row => ({
@@ -73,8 +80,9 @@ async function buildCards(source: Queryable, contacts: Contact[]): Promise<Conta
     contacts.flatMap(contact => contact.emails.map(email => email.address)),
   );
   const followUps = await source.query<{contactId: string; dueAt: number}>(
-    `SELECT contactId, min(dueAt) AS dueAt FROM followUps
-     WHERE contactId ${IN_LIST} AND state = 'scheduled' GROUP BY contactId`,
+    `SELECT contactId, min(dueAt) AS dueAt
+     FROM json_each(?) CROSS JOIN followUps ON contactId = value AND state = 'scheduled'
+     GROUP BY contactId`,
     [JSON.stringify(contacts.map(contact => contact.id))],
   );
   const dueTimes = new Map(followUps.map(followUp => [followUp.contactId, followUp.dueAt]));
@@ -85,7 +93,7 @@ async function buildCards(source: Queryable, contacts: Contact[]): Promise<Conta
   }));
 }
 
-/** Returns a page of cards in three queries, whatever the page holds. */
+/** Returns a page of cards in three queries, or four with a search, whatever the page holds. */
 export async function readContactCardPage(
   source: Queryable,
   filter: ContactFilter,

@@ -6,7 +6,7 @@ import {IS_MOVED_RECORD, ORIGINAL_CONTACT_ID} from '../schema/duplicates';
 type RecordCollection = (typeof CONTACT_RECORD_COLLECTIONS)[number];
 
 /** The records of one collection that have the same current and original contact. */
-export interface RecordGroup {
+interface RecordGroup {
   collection: RecordCollection;
   contactId: string;
   originalId: string;

@@ -10,6 +10,8 @@ import type {SqlValue} from '../../platform';
 import type {Transaction} from '../database';
 import {IN_LIST} from '../documents';
 import {UPDATE_CONTACT_ACTIVITY} from '../schema/history';
+import {BOUNCED_EMAIL_COUNT} from '../schema/sharing';
+import {insertContactTrigrams} from './contactTrigrams';
 
 function buildIndexRow(contact: Contact): SqlValue[] {
   const validEmailCount = contact.emails.filter(email => isValidEmailAddress(email.address)).length;
@@ -50,13 +52,15 @@ export async function storeContactIndexRows(
   );
 
   const visibleContacts = contacts.filter(contact => !contact.mergedIntoId);
-  const visibleIdsJson = JSON.stringify(visibleContacts.map(contact => contact.id));
+  const visibleIds = visibleContacts.map(contact => contact.id);
+  const visibleIdsJson = JSON.stringify(visibleIds);
   await transaction.write(
     'contactIndex',
     `INSERT INTO contactIndex (contactId, ownerId, sortKey, searchText, industryKey, isShared,
-       hasInvalidDetail, isEmailable, createdAt, lastActivityAt)
+       hasInvalidDetail, isEmailable, createdAt, lastActivityAt, rowId)
      SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5,
-       value ->> 6, value ->> 7, value ->> 8, value ->> 8
+       value ->> 6, value ->> 7, value ->> 8, value ->> 8,
+       (SELECT rowId FROM contacts WHERE id = value ->> 0)
      FROM json_each(?)`,
     [JSON.stringify(visibleContacts.map(buildIndexRow))],
   );
@@ -66,6 +70,7 @@ export async function storeContactIndexRows(
      WHERE contactId IN (SELECT contactId FROM history WHERE contactId ${IN_LIST})`,
     [visibleIdsJson],
   );
+  await insertContactTrigrams(transaction, visibleIds);
 
   const keyRows = visibleContacts.flatMap(contact =>
     getDuplicateKeys(contact).map(key => [key, contact.id]),
@@ -74,6 +79,12 @@ export async function storeContactIndexRows(
     'contactKeys',
     'INSERT OR IGNORE INTO contactKeys (key, contactId) SELECT value ->> 0, value ->> 1 FROM json_each(?)',
     [JSON.stringify(keyRows)],
+  );
+  await transaction.write(
+    'contactIndex',
+    `UPDATE contactIndex SET bouncedEmailCount = ${BOUNCED_EMAIL_COUNT}
+     WHERE contactId ${IN_LIST} AND ${BOUNCED_EMAIL_COUNT} > 0`,
+    [visibleIdsJson],
   );
   await transaction.write(
     'duplicateCheckQueue',

@@ -1,7 +1,7 @@
 import {ACTIVITY_PERIOD_DAYS, isSystemListId, type SystemListId} from '@pitchfolio/domain';
 import {subDays} from 'date-fns';
 import type {SqlValue} from '../../platform';
-import type {Queryable} from '../database';
+import type {Database} from '../database';
 import {selectCount} from '../documents';
 
 /** The tables on which a list's membership depends. */
@@ -22,7 +22,7 @@ export interface ContactListScope {
 }
 
 /** SQL fragments that select a list's rows of `contactIndex`, in the order of an index. */
-export interface ContactListSource {
+interface ContactListSource {
   from: string;
   where: string;
   /** The parameters of `where`. */
@@ -39,12 +39,6 @@ const ALL_CONTACTS: ContactListSource = {
   sortValue: 'contactIndex.sortKey',
   contactId: 'contactIndex.contactId',
 };
-
-// A key is "email:", the address, a tab and the contact's name.
-const BOUNCED_CONTACT_IDS = `
-  SELECT contactId FROM emailScores CROSS JOIN contactKeys
-    ON key >= 'email:' || address || char(9) AND key < 'email:' || address || char(10)
-  WHERE bounced`;
 
 /** Selects each contact once, by the earliest due of its rows in `state`. */
 function buildPendingSource(table: string, state: string): Partial<ContactListSource> {
@@ -90,9 +84,7 @@ function buildSystemListSource(
       };
     case 'needsFixing':
       return {
-        where: `contactIndex.ownerId = ? AND contactIndex.contactId IN (
-          SELECT contactId FROM contactIndex WHERE hasInvalidDetail UNION ${BOUNCED_CONTACT_IDS}
-        )`,
+        where: 'contactIndex.ownerId = ? AND (hasInvalidDetail OR bouncedEmailCount > 0)',
         parameters: [userId],
       };
     case 'company':
@@ -117,7 +109,12 @@ export function buildContactListSource(scope: ContactListScope): ContactListSour
   };
 }
 
-export function countListContacts(source: Queryable, scope: ContactListScope): Promise<number> {
+/** A count reads the whole list, so it waits for the queries that draw the screen. */
+export async function countListContacts(
+  database: Database,
+  scope: ContactListScope,
+): Promise<number> {
+  await database.waitUntilIdle();
   const {from, where, parameters} = buildContactListSource(scope);
-  return selectCount(source, `SELECT count(*) FROM ${from} WHERE ${where}`, parameters);
+  return selectCount(database, `SELECT count(*) FROM ${from} WHERE ${where}`, parameters);
 }

@@ -3,7 +3,7 @@ import type {Queryable, Transaction} from '../database';
 
 type Member = Pick<User, 'id' | 'companyId'>;
 
-export interface ListSharingCounts {
+interface ListSharingCounts {
   /** The members of the list that its owner owns, which are the ones that it assigns. */
   ownCount: number;
   /** Those of them whose sharing changes when the list is assigned or withdrawn. */

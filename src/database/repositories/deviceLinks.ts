@@ -10,7 +10,7 @@ export interface DeviceLink {
   snapshot: string;
 }
 
-export type DeviceLinkState = Omit<DeviceLink, 'contactId'>;
+type DeviceLinkState = Omit<DeviceLink, 'contactId'>;
 
 const LINK_PAGE_SIZE = 2_000;
 

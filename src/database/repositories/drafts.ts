@@ -2,7 +2,7 @@ import type {Queryable, Transaction} from '../database';
 import {IN_LIST} from '../documents';
 
 /** Unsaved text on this phone. It is deleted with its contact, or with the note that it edits. */
-export interface Draft<Value> {
+interface Draft<Value> {
   key: string;
   contactId: string;
   /** The note that the draft edits, if any. */

@@ -10,6 +10,7 @@ import type {SqlValue} from '../../platform';
 import type {Queryable} from '../database';
 import {IN_LIST, selectDocuments} from '../documents';
 import {buildPage, type Page, PAGE_SIZE} from '../pages';
+import {findSearchCandidates} from './contactTrigrams';
 
 /** The tables on which a HistoryEntry depends. */
 export const HISTORY_ENTRY_TABLES = ['history', 'contacts', 'shares', 'notes'];
@@ -42,12 +43,24 @@ interface Condition {
   parameters: SqlValue[];
 }
 
-const SEARCH_CONDITION = `(
-  EXISTS (SELECT 1 FROM searchTexts WHERE id IN (history.id, history.refId) AND instr(searchText, ?))
-  OR EXISTS (SELECT 1 FROM contactIndex WHERE contactId = history.contactId AND instr(searchText, ?))
-)`;
+async function buildSearchCondition(source: Queryable, term: string): Promise<Condition> {
+  const candidatesJson = await findSearchCandidates(source, [term]);
+  // The few contacts that match a rare term are found once, instead of once for each item.
+  const contactCondition = candidatesJson
+    ? `history.contactId IN (SELECT contactId FROM contactIndex WHERE instr(searchText, ?) AND rowId ${IN_LIST})`
+    : 'EXISTS (SELECT 1 FROM contactIndex WHERE instr(searchText, ?) AND contactId = history.contactId)';
+  return {
+    sql: `(instr(history.searchText, ?) OR ${contactCondition}
+      OR history.refId IN (SELECT id FROM notes WHERE instr(searchText, ?)))`,
+    parameters: [term, term, ...(candidatesJson ? [candidatesJson] : []), term],
+  };
+}
 
-function buildConditions(filter: HistoryFilter, cursor: HistoryCursor | null): Condition[] {
+async function buildConditions(
+  source: Queryable,
+  filter: HistoryFilter,
+  cursor: HistoryCursor | null,
+): Promise<Condition[]> {
   const conditions: Condition[] = [{sql: 'true', parameters: []}];
   if (filter.contactId) {
     conditions.push({sql: 'history.contactId = ?', parameters: [filter.contactId]});
@@ -63,7 +76,7 @@ function buildConditions(filter: HistoryFilter, cursor: HistoryCursor | null): C
     conditions.push({sql: '(history.at, history.id) < (?, ?)', parameters: [cursor.at, cursor.id]});
   }
   for (const term of getSearchTerms(filter.searchQuery ?? '')) {
-    conditions.push({sql: SEARCH_CONDITION, parameters: [term, term]});
+    conditions.push(await buildSearchCondition(source, term));
   }
   return conditions;
 }
@@ -86,7 +99,7 @@ export async function listHistoryEntries(
   limit: number,
   cursor: HistoryCursor | null = null,
 ): Promise<HistoryEntry[]> {
-  const conditions = buildConditions(filter, cursor);
+  const conditions = await buildConditions(source, filter, cursor);
   const rows = await source.query<HistoryRow>(
     `SELECT history.document AS itemJson, contacts.document AS contactJson,
        shares.document AS shareJson

@@ -2,7 +2,9 @@ import type {List} from '@pitchfolio/domain';
 import type {Queryable} from '../database';
 
 /** A custom list without its member ids, of which there can be 20,000. */
-export interface ListSummary extends Pick<List, 'id' | 'ownerId' | 'name' | 'companyId'> {
+export type ListHeader = Pick<List, 'id' | 'ownerId' | 'name' | 'companyId'>;
+
+export interface ListSummary extends ListHeader {
   memberCount: number;
 }
 
@@ -14,9 +16,15 @@ export function listCustomLists(source: Queryable): Promise<ListSummary[]> {
   );
 }
 
-export async function findListName(source: Queryable, listId: string): Promise<string | null> {
-  const [row] = await source.query<{name: string}>('SELECT name FROM lists WHERE id = ?', [listId]);
-  return row?.name ?? null;
+export async function findListHeader(
+  source: Queryable,
+  listId: string,
+): Promise<ListHeader | null> {
+  const [header] = await source.query<ListHeader>(
+    'SELECT id, ownerId, companyId, name FROM lists WHERE id = ?',
+    [listId],
+  );
+  return header ?? null;
 }
 
 export async function findListIdsOfContact(

@@ -8,7 +8,7 @@ export interface ContactPair {
   secondId: string;
 }
 
-export interface PossibleDuplicateRow extends ContactPair {
+interface PossibleDuplicateRow extends ContactPair {
   matchKey: string;
   cause: ReviewCause;
 }

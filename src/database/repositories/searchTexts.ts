@@ -1,6 +1,5 @@
 import {foldText, type HistoryItem, type Note} from '@pitchfolio/domain';
 import type {Transaction} from '../database';
-import {IN_LIST} from '../documents';
 
 function buildSearchText(record: HistoryItem | Note): string {
   return foldText(
@@ -8,19 +7,17 @@ function buildSearchText(record: HistoryItem | Note): string {
   );
 }
 
-export function storeSearchTexts(
+/** Inserts or replaces `records`, with the folded text that Recents searches. */
+export function storeSearchableRows(
   transaction: Transaction,
+  table: 'history' | 'notes',
   records: (HistoryItem | Note)[],
 ): Promise<void> {
   return transaction.write(
-    'searchTexts',
-    'INSERT OR REPLACE INTO searchTexts (id, searchText) SELECT value ->> 0, value ->> 1 FROM json_each(?)',
-    [JSON.stringify(records.map(record => [record.id, buildSearchText(record)]))],
+    table,
+    `INSERT INTO ${table} (id, searchText, document)
+     SELECT value ->> 0, value ->> 1, value -> 2 FROM json_each(?) WHERE true
+     ON CONFLICT (id) DO UPDATE SET searchText = excluded.searchText, document = excluded.document`,
+    [JSON.stringify(records.map(record => [record.id, buildSearchText(record), record]))],
   );
-}
-
-export function deleteSearchTexts(transaction: Transaction, ids: string[]): Promise<void> {
-  return transaction.write('searchTexts', `DELETE FROM searchTexts WHERE id ${IN_LIST}`, [
-    JSON.stringify(ids),
-  ]);
 }

@@ -12,19 +12,10 @@ export interface VcardRecipientCounts {
 
 export type VcardRecipientCursor = [sortKey: string, contactId: string];
 
-// The contacts whose valid addresses have all bounced. contactKeys holds the key
-// `email:<address><tab><name>` for each valid address.
-const FULLY_BOUNCED_CONTACT_IDS = `
-  SELECT bouncedKeys.contactId
-  FROM emailScores CROSS JOIN contactKeys AS bouncedKeys
-    ON bouncedKeys.key BETWEEN 'email:' || address || char(9) AND 'email:' || address || char(10)
-  WHERE bounced
-  GROUP BY bouncedKeys.contactId
-  HAVING count(*) = (
-    SELECT count(*) FROM contactKeys WHERE contactId = bouncedKeys.contactId AND key GLOB 'email:*'
-  )`;
-
-const IS_REACHABLE = `(isEmailable AND contactId NOT IN (${FULLY_BOUNCED_CONTACT_IDS}))`;
+// `contactKeys` has one "email:" key for each valid address.
+const IS_REACHABLE = `(isEmailable AND (bouncedEmailCount = 0 OR bouncedEmailCount < (
+  SELECT count(*) FROM contactKeys WHERE contactId = contactIndex.contactId AND key GLOB 'email:*'
+)))`;
 
 export async function countVcardRecipients(
   source: Queryable,

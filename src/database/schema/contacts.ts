@@ -1,6 +1,13 @@
+/** The bits that JavaScript's bitwise operators have besides the sign. */
+export const TRIGRAM_BLOCK_SIZE = 31;
+
+const OLD_BLOCK = `OLD.rowId / ${TRIGRAM_BLOCK_SIZE}`;
+const OLD_ROW_BIT = `(1 << (OLD.rowId % ${TRIGRAM_BLOCK_SIZE}))`;
+
 export const CONTACTS_SCHEMA: string[] = [
   `CREATE TABLE contacts (
-    id TEXT PRIMARY KEY,
+    rowId INTEGER PRIMARY KEY,
+    id TEXT NOT NULL UNIQUE,
     ownerId TEXT AS (document ->> 'ownerId') STORED,
     companyId TEXT AS (document ->> 'companyId') STORED,
     mergedIntoId TEXT AS (document ->> 'mergedIntoId') STORED,
@@ -9,15 +16,18 @@ export const CONTACTS_SCHEMA: string[] = [
   'CREATE INDEX contactsByCompany ON contacts (ownerId, companyId) WHERE companyId IS NOT NULL',
   'CREATE INDEX contactsBySurvivor ON contacts (mergedIntoId) WHERE mergedIntoId IS NOT NULL',
   // One row for each contact that is not absorbed, including other members' contacts.
-  // Triggers on `history` maintain `lastActivityAt` and `lastContactedAt`.
+  // Triggers on `history` maintain `lastActivityAt` and `lastContactedAt`, and triggers on
+  // `emailScores` maintain `bouncedEmailCount`. `rowId` is that of the row in `contacts`.
   `CREATE TABLE contactIndex (
-    contactId TEXT PRIMARY KEY,
+    rowId INTEGER PRIMARY KEY,
+    contactId TEXT NOT NULL UNIQUE,
     ownerId TEXT NOT NULL,
     sortKey TEXT NOT NULL,
     searchText TEXT NOT NULL,
     industryKey TEXT,
     isShared INTEGER NOT NULL,
     hasInvalidDetail INTEGER NOT NULL,
+    bouncedEmailCount INTEGER NOT NULL DEFAULT 0,
     isEmailable INTEGER NOT NULL,
     createdAt INTEGER NOT NULL,
     lastActivityAt INTEGER NOT NULL,
@@ -29,7 +39,20 @@ export const CONTACTS_SCHEMA: string[] = [
   'CREATE INDEX contactIndexByIndustry ON contactIndex (industryKey, -lastActivityAt, contactId) WHERE industryKey IS NOT NULL',
   'CREATE INDEX uncontactedContactIndex ON contactIndex (sortKey, contactId) WHERE lastContactedAt IS NULL',
   'CREATE INDEX sharedContactIndex ON contactIndex (sortKey, contactId) WHERE isShared',
-  'CREATE INDEX invalidContactIndex ON contactIndex (sortKey, contactId) WHERE hasInvalidDetail',
+  'CREATE INDEX invalidContactIndex ON contactIndex (sortKey, contactId) WHERE hasInvalidDetail OR bouncedEmailCount > 0',
+  // Bit n of `rowMask` is set when row n of `block` in `contactIndex` has a trigram with the hash
+  // `trigram`. `block` leads the key, so that an import appends pages instead of rewriting them all.
+  `CREATE TABLE contactTrigrams (
+    block INTEGER NOT NULL,
+    trigram INTEGER NOT NULL,
+    rowMask INTEGER NOT NULL,
+    PRIMARY KEY (block, trigram)
+  ) WITHOUT ROWID`,
+  `CREATE TRIGGER deleteContactTrigrams AFTER DELETE ON contactIndex BEGIN
+    DELETE FROM contactTrigrams WHERE block = ${OLD_BLOCK} AND rowMask = ${OLD_ROW_BIT};
+    UPDATE contactTrigrams SET rowMask = rowMask - ${OLD_ROW_BIT}
+    WHERE block = ${OLD_BLOCK} AND rowMask & ${OLD_ROW_BIT};
+  END`,
   // The duplicate keys of each contact in `contactIndex`.
   `CREATE TABLE contactKeys (
     key TEXT NOT NULL,

@@ -19,9 +19,11 @@ export const HISTORY_SCHEMA: string[] = [
     type TEXT AS (document ->> 'type') STORED,
     refId TEXT AS (document ->> 'refId') STORED,
     at INTEGER AS (document ->> 'at') STORED,
+    searchText TEXT NOT NULL,
     document TEXT NOT NULL
   )`,
-  'CREATE INDEX historyByTime ON history (at, id)',
+  // Covers a search, which then reads only the rows that match.
+  'CREATE INDEX historyByTime ON history (at, id, contactId, refId, searchText)',
   'CREATE INDEX historyByContact ON history (contactId, at, id, type)',
   'CREATE INDEX historyByType ON history (type, at, id)',
   'CREATE INDEX historyByRef ON history (refId) WHERE refId IS NOT NULL',
@@ -34,6 +36,4 @@ export const HISTORY_SCHEMA: string[] = [
   `CREATE TRIGGER removeContactActivity AFTER DELETE ON history BEGIN
     ${UPDATE_CONTACT_ACTIVITY} WHERE contactId = OLD.contactId;
   END`,
-  // The folded text of history items and notes, by the id of either.
-  'CREATE TABLE searchTexts (id TEXT PRIMARY KEY, searchText TEXT NOT NULL)',
 ];

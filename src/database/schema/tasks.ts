@@ -3,6 +3,7 @@ export const TASKS_SCHEMA: string[] = [
     id TEXT PRIMARY KEY,
     contactId TEXT AS (document ->> 'contactId') STORED,
     createdAt INTEGER AS (document ->> 'createdAt') STORED,
+    searchText TEXT NOT NULL,
     document TEXT NOT NULL
   )`,
   'CREATE INDEX notesByContact ON notes (contactId, createdAt, id)',

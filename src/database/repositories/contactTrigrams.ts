@@ -1,0 +1,128 @@
+/* eslint-disable no-bitwise */
+import type {Queryable, Transaction} from '../database';
+import {IN_LIST} from '../documents';
+import {TRIGRAM_BLOCK_SIZE} from '../schema/contacts';
+
+// A substring index for contact search, because the phone's SQLite has no FTS5.
+
+const TRIGRAM_LENGTH = 3;
+const HASH_BITS_PER_CHARACTER = 5;
+const HASH_COUNT = 1 << (TRIGRAM_LENGTH * HASH_BITS_PER_CHARACTER);
+const MAX_LOOKUP_COUNT = 4;
+
+/** With more candidates than this, scanning a list in its order fills a page sooner. */
+export const MAX_CANDIDATE_COUNT = 500;
+
+/** Returns a hash of each trigram in `words`. A collision only adds a candidate. */
+function getTrigrams(words: string[]): number[] {
+  const trigrams: number[] = [];
+  for (const word of words) {
+    let hash = 0;
+    for (let index = 0; index < word.length; index++) {
+      // The shift removes a character from the hash once three more have followed it.
+      hash = ((hash << HASH_BITS_PER_CHARACTER) ^ word.charCodeAt(index)) % HASH_COUNT;
+      if (index >= TRIGRAM_LENGTH - 1) {
+        trigrams.push(hash);
+      }
+    }
+  }
+  return trigrams;
+}
+
+/** Returns the rows of one block. Each is one number, which SQLite reads faster than a pair. */
+function buildBlockRows(textsByBitIndex: Record<string, string>): number[] {
+  const masks = new Int32Array(HASH_COUNT);
+  const usedTrigrams: number[] = [];
+  for (const [bitIndex, searchText] of Object.entries(textsByBitIndex)) {
+    const rowBit = 1 << Number(bitIndex);
+    getTrigrams(searchText.split(' ')).forEach(trigram => {
+      if (masks[trigram] === 0) {
+        usedTrigrams.push(trigram);
+      }
+      masks[trigram] |= rowBit;
+    });
+  }
+  return usedTrigrams.map(trigram => masks[trigram] * HASH_COUNT + trigram);
+}
+
+/** Indexes the new `contactIndex` rows of `contactIds`. A trigger removes those of deleted rows. */
+export async function insertContactTrigrams(
+  transaction: Transaction,
+  contactIds: string[],
+): Promise<void> {
+  const blocks = await transaction.query<{block: number; textsJson: string}>(
+    `SELECT rowId / ${TRIGRAM_BLOCK_SIZE} AS block,
+       json_group_object(rowId % ${TRIGRAM_BLOCK_SIZE}, searchText) AS textsJson
+     FROM contactIndex WHERE contactId ${IN_LIST} GROUP BY block`,
+    [JSON.stringify(contactIds)],
+  );
+  const rowsByBlock = Object.fromEntries(
+    blocks.map(({block, textsJson}) => [block, buildBlockRows(JSON.parse(textsJson))]),
+  );
+  await transaction.write(
+    'contactTrigrams',
+    `INSERT INTO contactTrigrams (block, trigram, rowMask)
+     SELECT blocks.key, packed.value % ${HASH_COUNT}, packed.value / ${HASH_COUNT}
+     FROM json_each(?) AS blocks, json_each(blocks.value) AS packed WHERE true
+     ON CONFLICT DO UPDATE SET rowMask = rowMask | excluded.rowMask`,
+    [JSON.stringify(rowsByBlock)],
+  );
+}
+
+/** Returns each block that has all of `trigrams`, with the mask of its rows that have them all. */
+async function selectCommonMasks(
+  source: Queryable,
+  trigrams: number[],
+): Promise<{blocks: number[]; masks: number[]}> {
+  const aliases = trigrams.map((_, index) => `trigram${index}`);
+  const commonMask = aliases.map(alias => `${alias}.rowMask`).join(' & ');
+  const joins = aliases.map(
+    alias => `CROSS JOIN contactTrigrams AS ${alias}
+      ON ${alias}.block = blocks.block AND ${alias}.trigram = ?`,
+  );
+  const [row] = await source.query<{blocks: string; masks: string}>(
+    `WITH RECURSIVE blocks (block) AS (
+       SELECT 0 UNION ALL SELECT block + 1 FROM blocks
+       WHERE block < (SELECT max(rowId) / ${TRIGRAM_BLOCK_SIZE} FROM contactIndex)
+     )
+     SELECT json_group_array(blocks.block) AS blocks, json_group_array(${commonMask}) AS masks
+     FROM blocks ${joins.join(' ')} WHERE ${commonMask}`,
+    trigrams,
+  );
+  return {blocks: JSON.parse(row.blocks), masks: JSON.parse(row.masks)};
+}
+
+/**
+ * Returns a JSON array with the `rowId` of every contact that may contain all of `terms`, or null
+ * when they are too short or too common to narrow the search.
+ */
+export async function findSearchCandidates(
+  source: Queryable,
+  terms: string[],
+): Promise<string | null> {
+  const trigrams = getTrigrams(terms);
+  if (trigrams.length === 0) {
+    return null;
+  }
+  // Each trigram costs a lookup in every block, and adjacent ones select much the same rows.
+  const lastIndex = trigrams.length - 1;
+  const spacedTrigrams = trigrams.filter(
+    (_, index) => index === 0 || (lastIndex - index) % TRIGRAM_LENGTH === 0,
+  );
+  const {blocks, masks} = await selectCommonMasks(
+    source,
+    spacedTrigrams.slice(0, MAX_LOOKUP_COUNT),
+  );
+
+  const rowIds: number[] = [];
+  for (let index = 0; index < blocks.length; index++) {
+    for (let mask = masks[index]; mask !== 0; mask &= mask - 1) {
+      const lowestBitIndex = 31 - Math.clz32(mask & -mask);
+      rowIds.push(blocks[index] * TRIGRAM_BLOCK_SIZE + lowestBitIndex);
+    }
+    if (rowIds.length > MAX_CANDIDATE_COUNT) {
+      return null;
+    }
+  }
+  return JSON.stringify(rowIds);
+}
