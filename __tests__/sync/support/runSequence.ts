@@ -1,5 +1,6 @@
 import {isDeepStrictEqual} from 'node:util';
 import {InputError} from '@pitchfolio/domain';
+import {MAX_COMMIT_DELAY_MS} from '../../../src/sync/downloadState';
 import {syncClients, type TestClient} from '../../support/testClient';
 import {waitUntil} from '../../support/waitUntil';
 import {readLocalDocuments} from './documents';
@@ -32,8 +33,12 @@ async function runOperation(step: Step, input: Omit<OperationInput, 'contact'>) 
 }
 
 /** Runs `steps`. A restart replaces the phone in `phones`. */
-export async function runSequence(phones: TestClient[], steps: Step[], log: OperationLog) {
-  for (const [stepNumber, step] of steps.entries()) {
+export async function runSequence(
+  phones: TestClient[],
+  steps: [number, Step][],
+  log: OperationLog,
+) {
+  for (const [stepNumber, step] of steps) {
     const phoneIndex = step.phoneChoice % phones.length;
     const phone = phones[phoneIndex];
     // The log describes the card that the user saw, so no download may change it mid-operation.
@@ -49,17 +54,24 @@ export async function runSequence(phones: TestClient[], steps: Step[], log: Oper
   }
 }
 
+async function hasUnsentEmail(phone: TestClient) {
+  return (await readLocalDocuments(phone, 'shares')).some(
+    ({status}) => status === 'queued' || status === 'sending',
+  );
+}
+
 /** Syncs all phones until no email is waiting and a whole round has changed nothing. */
 export async function syncUntilStable(phones: TestClient[]) {
   phones.forEach(phone => phone.adapters.network.setOnline(true));
   await waitUntil(async () => {
+    if (
+      phones.some(phone => phone.sync.getStatus().state !== 'synced') ||
+      (await hasUnsentEmail(phones[0]))
+    ) {
+      return false;
+    }
     const dataBefore = await Promise.all(phones.map(readPhoneData));
-    const isIdle = phones.every(phone => phone.sync.getStatus().state === 'synced');
     await Promise.all(phones.map(phone => syncClients(phone)));
-    const dataAfter = await Promise.all(phones.map(readPhoneData));
-    const isSending = dataAfter[0].shares.some(
-      ({status}) => status === 'queued' || status === 'sending',
-    );
-    return isIdle && !isSending && isDeepStrictEqual(dataBefore, dataAfter);
-  }, 60_000);
+    return isDeepStrictEqual(dataBefore, await Promise.all(phones.map(readPhoneData)));
+  }, 2 * MAX_COMMIT_DELAY_MS);
 }
