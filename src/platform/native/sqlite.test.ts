@@ -1,5 +1,6 @@
 import {readdirSync, writeFileSync} from 'node:fs';
 import {DocumentDirectoryPath, mkdir} from '@dr.pogodin/react-native-fs';
+import {NitroSQLite} from 'react-native-nitro-sqlite';
 import {openDatabase} from '../../database/database';
 import {sqliteAdapter} from './sqlite';
 
@@ -14,10 +15,17 @@ jest.mock('react-native-nitro-modules', () => {
   const connections = new Map();
   const hybridObject = {
     open(name: string, location: string) {
+      if (connections.has(name)) {
+        throw new Error(`[DatabaseCannotBeOpened] Database ${name} is already open.`);
+      }
       const directory = `${fileSystem.DocumentDirectoryPath}/${location}`;
       connections.set(name, createNodeSqliteAdapter(directory).openDatabase(name));
     },
-    close: async (name: string) => (await connections.get(name)).close(),
+    async close(name: string) {
+      const connection = connections.get(name);
+      connections.delete(name);
+      await (await connection).close();
+    },
     executeAsync: async (name: string, sql: string, parameters: unknown[]) => ({
       results: await (await connections.get(name)).execute(sql, parameters),
     }),
@@ -59,6 +67,24 @@ it('closes behind a queued query, although the library refuses to close while bu
   const [rows] = await Promise.all([database.query('SELECT 1 AS value'), database.close()]);
 
   expect(rows).toEqual([{value: 1}]);
+});
+
+it('replaces the native connection that a reloaded JavaScript runtime left open', async () => {
+  NitroSQLite.native.open(FILE_NAME, 'databases');
+
+  const connection = await sqliteAdapter.openDatabase(FILE_NAME);
+
+  const rows = await connection.execute('SELECT 1 AS value');
+  await connection.close();
+  expect(rows).toEqual([{value: 1}]);
+});
+
+it('refuses to replace a connection that is in use', async () => {
+  const connection = await sqliteAdapter.openDatabase(FILE_NAME);
+
+  await expect(sqliteAdapter.openDatabase(FILE_NAME)).rejects.toThrow('is already open');
+
+  await connection.close();
 });
 
 it('keeps the database in a directory that iOS does not back up', async () => {
