@@ -3,7 +3,7 @@ import {existsSync, readdirSync, readFileSync} from 'node:fs';
 import path from 'node:path';
 import {SIGN_IN_APP_URL} from '@pitchfolio/domain';
 import {name as appName} from '../../app.json';
-import {dependencies} from '../../package.json';
+import {dependencies, version} from '../../package.json';
 import {PROJECT_DIRECTORY} from '../paths';
 
 function readProjectFile(relativePath: string) {
@@ -35,6 +35,11 @@ it.each([
   'ios/Pitchfolio/SceneDelegate.swift',
 ])('starts the registered component in %s', relativePath => {
   expect(readProjectFile(relativePath)).toContain(`"${appName}"`);
+});
+
+it('gives both stores the version that Settings shows', () => {
+  expect(readProjectFile('android/app/build.gradle')).toContain(`versionName "${version}"`);
+  expect(xcodeProject.match(/(?<=MARKETING_VERSION = )[\d.]+/g)).toEqual([version, version]);
 });
 
 it.each(fontFileNames)('bundles and registers %s on iOS', fileName => {
