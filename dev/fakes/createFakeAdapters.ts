@@ -8,7 +8,6 @@ import {createFakeHandOffAdapter, type FakeHandOffAdapter} from './handOff';
 import {createFakeIncomingLinksAdapter, type FakeIncomingLinksAdapter} from './incomingLinks';
 import {createFakeNetworkAdapter, type FakeNetworkAdapter} from './network';
 import {createFakeNotificationsAdapter, type FakeNotificationsAdapter} from './notifications';
-import {createFakeRegionAdapter, type FakeRegionAdapter} from './region';
 import {createFakeShareSheetAdapter, type FakeShareSheetAdapter} from './shareSheet';
 import {createFakeStorage, type FakeStorage} from './storage';
 
@@ -24,7 +23,6 @@ export interface FakeAdapters extends PlatformAdapters {
   clipboard: FakeClipboardAdapter;
   shareSheet: FakeShareSheetAdapter;
   files: FakeFilesAdapter;
-  region: FakeRegionAdapter;
   clock: FakeClock;
 }
 
@@ -46,7 +44,7 @@ export function createFakeAdapters(
     clipboard: createFakeClipboardAdapter(),
     shareSheet: createFakeShareSheetAdapter(),
     files: createFakeFilesAdapter(),
-    region: createFakeRegionAdapter(),
+    region: {getRegionCode: () => 'US'},
     clock,
   };
 }

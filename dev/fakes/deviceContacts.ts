@@ -3,45 +3,28 @@ import type {
   DeviceContactRecord,
   DeviceContactsAdapter,
 } from '../../src/platform';
+import {createFakePermission, type FakePermissionControls} from './permission';
 
-export interface FakeDeviceContactsAdapter extends DeviceContactsAdapter {
+export interface FakeDeviceContactsAdapter
+  extends DeviceContactsAdapter, FakePermissionControls<ContactsPermission> {
   getRecords(): DeviceContactRecord[];
   setRecords(records: DeviceContactRecord[]): void;
-  getPermissionSync(): ContactsPermission;
-  /** The permission starts as `undetermined`. */
-  setPermission(permission: ContactsPermission): void;
-  /** Sets the user's answer to the system prompt. The default is `granted`. */
-  setPromptResult(permission: ContactsPermission): void;
   getReadCount(): number;
 }
 
 export function createFakeDeviceContactsAdapter(): FakeDeviceContactsAdapter {
   let records: DeviceContactRecord[] = [];
-  let permission: ContactsPermission = 'undetermined';
-  let promptResult: ContactsPermission = 'granted';
+  const permission = createFakePermission<ContactsPermission>();
   let readCount = 0;
   return {
-    getPermission: async () => permission,
-    getPermissionSync: () => permission,
-    async requestPermission() {
-      if (permission === 'undetermined') {
-        permission = promptResult;
-      }
-      return permission;
-    },
+    ...permission,
     async readRecords() {
       readCount += 1;
-      return permission === 'granted' || permission === 'limited' ? records : [];
+      return ['granted', 'limited'].includes(permission.getPermissionSync()) ? records : [];
     },
     getRecords: () => records,
     setRecords(nextRecords) {
       records = nextRecords;
-    },
-    setPermission(nextPermission) {
-      permission = nextPermission;
-    },
-    setPromptResult(nextPromptResult) {
-      promptResult = nextPromptResult;
     },
     getReadCount: () => readCount,
   };

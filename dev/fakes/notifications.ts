@@ -6,23 +6,20 @@ import type {
 } from '../../src/platform';
 import {createBufferedEmitter} from '../../src/utils/bufferedEmitter';
 import type {FakeClock} from './clock';
+import {createFakePermission, type FakePermissionControls} from './permission';
 
 const MAX_TIMER_DELAY_MS = 2 ** 31 - 1;
 
 export type ScheduledNotification = ReminderNotification & {fireAt: number};
 
-export interface FakeNotificationsAdapter extends NotificationsAdapter {
+export interface FakeNotificationsAdapter
+  extends NotificationsAdapter, FakePermissionControls<NotificationPermission> {
   /** Returns the notifications that have not fired, earliest first. */
   getScheduledNotifications(): ScheduledNotification[];
   /** Returns the notification tray. Nothing reaches it unless the permission is `granted`. */
   getDisplayedNotifications(): ReminderNotification[];
   /** Taps a displayed notification, which removes it from the tray. */
   pressNotification(id: string): void;
-  getPermissionSync(): NotificationPermission;
-  /** The permission starts as `undetermined`. */
-  setPermission(permission: NotificationPermission): void;
-  /** Sets the user's answer to the system prompt. The default is `granted`. */
-  setPromptResult(permission: NotificationPermission): void;
   /** It starts as true, and opening its settings grants it. */
   setExactAlarmPermission(hasPermission: boolean): void;
 }
@@ -31,8 +28,7 @@ export function createFakeNotificationsAdapter(clock: FakeClock): FakeNotificati
   const scheduledById = new Map<string, ScheduledNotification>();
   const displayedById = new Map<string, ReminderNotification>();
   const presses = createBufferedEmitter<ReminderPress>();
-  let permission: NotificationPermission = 'undetermined';
-  let promptResult: NotificationPermission = 'granted';
+  const permission = createFakePermission<NotificationPermission>();
   let hasExactAlarmPermission = true;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -42,7 +38,7 @@ export function createFakeNotificationsAdapter(clock: FakeClock): FakeNotificati
 
   function showNotification({id, contactId, title, body}: ReminderNotification): void {
     scheduledById.delete(id);
-    if (permission === 'granted') {
+    if (permission.getPermissionSync() === 'granted') {
       displayedById.set(id, {id, contactId, title, body});
     }
   }
@@ -64,14 +60,7 @@ export function createFakeNotificationsAdapter(clock: FakeClock): FakeNotificati
   clock.subscribeToChanges(fireDueNotifications);
 
   return {
-    getPermission: async () => permission,
-    getPermissionSync: () => permission,
-    async requestPermission() {
-      if (permission === 'undetermined') {
-        permission = promptResult;
-      }
-      return permission;
-    },
+    ...permission,
     hasExactAlarmPermission: async () => hasExactAlarmPermission,
     async openExactAlarmSettings() {
       hasExactAlarmPermission = true;
@@ -102,12 +91,6 @@ export function createFakeNotificationsAdapter(clock: FakeClock): FakeNotificati
       }
       displayedById.delete(id);
       presses.emit({id, contactId: notification.contactId});
-    },
-    setPermission(nextPermission) {
-      permission = nextPermission;
-    },
-    setPromptResult(nextPromptResult) {
-      promptResult = nextPromptResult;
     },
     setExactAlarmPermission(hasPermission) {
       hasExactAlarmPermission = hasPermission;

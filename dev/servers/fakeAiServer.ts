@@ -7,7 +7,7 @@ import {
 
 export type ScriptedAiReply = {status: number} | {content: string | null; finishReason: string};
 
-export interface AiScript {
+interface AiScript {
   /** The reply applies once, to the next request whose messages contain this text. */
   marker: string;
   reply: ScriptedAiReply;

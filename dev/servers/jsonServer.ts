@@ -6,7 +6,7 @@ export interface RunningServer {
   close(): Promise<void>;
 }
 
-export interface JsonRequest {
+interface JsonRequest {
   /** The method and path, such as `GET /messages`. */
   route: string;
   query: URLSearchParams;

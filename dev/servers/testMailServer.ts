@@ -13,7 +13,7 @@ export type ScriptedSmtpReply =
   | {action: 'refuseRecipient' | 'refuseMessage'; code: number; text: string}
   | {action: 'dropBeforeMessage' | 'dropAfterMessage'};
 
-export interface SmtpScript {
+interface SmtpScript {
   recipient: string;
   replies: ScriptedSmtpReply[];
 }

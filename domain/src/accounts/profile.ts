@@ -14,7 +14,7 @@ const REQUIRED_PROFILE_FIELDS = ['name', 'title', 'org', 'phone', 'email'] as co
 
 export type RequiredProfileField = (typeof REQUIRED_PROFILE_FIELDS)[number];
 
-const DEFAULT_REGION_CODE = 'US';
+export const DEFAULT_REGION_CODE = 'US';
 const URL_SCHEME_PATTERN = /^[a-z][a-z\d+-]*:/i;
 
 /** Returns what the vCard of `profile` holds. Invalid numbers and addresses are omitted. */

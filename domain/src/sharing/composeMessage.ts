@@ -5,7 +5,7 @@ import {listBlankFields, type RenderedTemplate, renderTemplate} from './renderTe
 
 type MessageTemplate = Pick<PlaybookItem, 'title' | 'subject' | 'body' | 'mediaUrl'>;
 
-export interface ComposedMessage extends RenderedTemplate {
+interface ComposedMessage extends RenderedTemplate {
   subject: string;
 }
 

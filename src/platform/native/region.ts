@@ -1,8 +1,6 @@
-import {isSupportedRegion} from '@pitchfolio/domain';
+import {DEFAULT_REGION_CODE, isSupportedRegion} from '@pitchfolio/domain';
 import {getCountry, getLocales} from 'react-native-localize';
 import type {RegionAdapter} from '../adapters';
-
-const DEFAULT_REGION_CODE = 'US';
 
 export const regionAdapter: RegionAdapter = {
   getRegionCode() {

@@ -17,7 +17,7 @@ import {listRecentNotes} from '../../database/repositories/notes';
 import {listEntriesOfDocuments} from '../../database/repositories/outbox';
 import type {ServiceContext} from '../context';
 
-export interface RewriteInput extends Pick<PersonaliseRequest, 'text' | 'channel' | 'tone'> {
+interface RewriteInput extends Pick<PersonaliseRequest, 'text' | 'channel' | 'tone'> {
   contactId: string;
   isUsingNotes: boolean;
 }

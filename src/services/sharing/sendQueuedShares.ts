@@ -42,7 +42,7 @@ async function prepareRequest(
 ): Promise<SendShareEmailRequest | null> {
   const share = await findDocument(transaction, 'shares', shareId);
   if (share?.status === 'sending') {
-    // This starts no attempt. It lets the server end one that has died.
+    // This starts no attempt. It lets the server end one whose lease has expired.
     return {shareId, attemptNumber: share.attemptCount};
   }
   if (share?.status !== 'queued' || (await hasUnsyncedEdits(transaction, share))) {
