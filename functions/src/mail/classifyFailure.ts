@@ -12,6 +12,11 @@ export type DeliveryFailure = Extract<
 
 type FailureRule = [pattern: RegExp, failure: DeliveryFailure];
 
+// Postfix and Exim refuse a sender at RCPT TO, and quote that sender's own "user unknown" failure.
+const SENDER_RULES: FailureRule[] = [
+  [/\bsender (address (rejected|refused|unknown)|verif)|invalid sender/i, 'senderRefusal'],
+];
+
 // RFC 3463 status codes. The first matching rule applies.
 const STATUS_CODE_RULES: FailureRule[] = [
   [/^[45]\.2\.2$/, 'mailboxFull'],
@@ -28,8 +33,13 @@ const STATUS_CODE_RULES: FailureRule[] = [
 const DIAGNOSTIC_RULES: FailureRule[] = [
   [/(user|recipient|mailbox) unknown|unknown (user|recipient)|no such user/i, 'addressFailure'],
   [/too (large|big)|message size|size limit/i, 'messageTooLarge'],
+  [/sending quota|(sending|rate|hourly|daily) ?limit/i, 'policyRefusal'],
+  [/too many (messages|emails)|per (hour|day)/i, 'policyRefusal'],
   [/quota|mailbox (is )?full|insufficient (system )?storage|(^|; ?)552\b/i, 'mailboxFull'],
-  [/\bsender\b|\brelay(ing)?\b|authenticat|\b(spf|dkim|dmarc)\b/i, 'senderRefusal'],
+  [
+    /\bsender\b|\brelay(ing)?\b|authenticat|\b(auth|starttls)\b|\b(spf|dkim|dmarc)\b/i,
+    'senderRefusal',
+  ],
   [/spam|policy|blocked|(black|block) ?list|reputation/i, 'policyRefusal'],
 ];
 
@@ -52,6 +62,7 @@ export function classifyFailure(statusCode: string, diagnostic: string): Deliver
     .filter(word => !word.includes('@'))
     .join(' ');
   return (
+    applyRules(SENDER_RULES, diagnosticWithoutAddresses) ??
     applyRules(STATUS_CODE_RULES, statusCode) ??
     applyRules(STATUS_CODE_RULES, findStatusCode(diagnosticWithoutAddresses)) ??
     applyRules(DIAGNOSTIC_RULES, diagnosticWithoutAddresses) ??
