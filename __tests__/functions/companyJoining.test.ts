@@ -1,3 +1,4 @@
+import type {Company} from '@pitchfolio/domain';
 import {createTestCompany} from '../support/company';
 import {createTestAccount, readServerDocument, writeServerDocument} from '../support/server';
 import {waitUntil} from '../support/waitUntil';
@@ -6,19 +7,31 @@ import {callAs, readMember, readMembership} from './support/companyCalls';
 const INVITE_CODE = expect.stringMatching(/^[2-9A-HJKMNP-Z]{8}$/);
 
 describe('createCompany', () => {
-  it('makes the caller the admin of a company with two invite codes', async () => {
-    const account = await createTestAccount();
+  describe('on success', () => {
+    let membership: Awaited<ReturnType<typeof readMembership>>;
 
-    await callAs(account, 'createCompany', {name: '  Brightline '});
-
-    const {companyId, role} = await readMembership(account);
-    const company = await readServerDocument('companies', companyId);
-    expect(role).toBe('admin');
-    expect(company).toMatchObject({
-      name: 'Brightline',
-      inviteCodes: {employee: INVITE_CODE, partner: INVITE_CODE},
+    beforeAll(async () => {
+      const account = await createTestAccount();
+      await callAs(account, 'createCompany', {name: '  Brightline '});
+      membership = await readMembership(account);
     });
-    expect(company?.inviteCodes.employee).not.toBe(company?.inviteCodes.partner);
+
+    it('makes the caller an admin', () => {
+      expect(membership.role).toBe('admin');
+    });
+
+    it('trims the name', async () => {
+      expect((await readServerDocument('companies', membership.companyId))?.name).toBe(
+        'Brightline',
+      );
+    });
+
+    it('issues a different invite code for each role', async () => {
+      const {inviteCodes} = (await readServerDocument('companies', membership.companyId))!;
+
+      expect(inviteCodes).toEqual({employee: INVITE_CODE, partner: INVITE_CODE});
+      expect(inviteCodes.employee).not.toBe(inviteCodes.partner);
+    });
   });
 
   it('accepts one of two concurrent calls', async () => {
@@ -102,18 +115,29 @@ describe('joinCompany', () => {
 });
 
 describe('replaceInviteCode', () => {
-  it('revokes the code of one role and keeps the other', async () => {
-    const company = await createTestCompany();
-    const account = await createTestAccount();
+  describe('for partners', () => {
+    let oldCodes: Company['inviteCodes'];
+    let newCodes: Company['inviteCodes'];
 
-    await callAs(await company.addMember('admin'), 'replaceInviteCode', {role: 'partner'});
+    beforeAll(async () => {
+      const company = await createTestCompany();
+      await callAs(await company.addMember('admin'), 'replaceInviteCode', {role: 'partner'});
+      oldCodes = company.inviteCodes;
+      newCodes = (await readServerDocument('companies', company.id))?.inviteCodes;
+    });
 
-    const newCodes = (await readServerDocument('companies', company.id))?.inviteCodes;
-    expect(newCodes.employee).toBe(company.inviteCodes.employee);
-    expect(await callAs(account, 'joinCompany', {code: company.inviteCodes.partner})).toBe(
-      'unknownInviteCode',
-    );
-    expect(await callAs(account, 'joinCompany', {code: newCodes.partner})).toBe('ok');
+    it('accepts the new code instead of the old one', async () => {
+      const account = await createTestAccount();
+
+      expect(await callAs(account, 'joinCompany', {code: oldCodes.partner})).toBe(
+        'unknownInviteCode',
+      );
+      expect(await callAs(account, 'joinCompany', {code: newCodes.partner})).toBe('ok');
+    });
+
+    it('keeps the code for employees', () => {
+      expect(newCodes.employee).toBe(oldCodes.employee);
+    });
   });
 
   it('refuses a member who is not an admin', async () => {

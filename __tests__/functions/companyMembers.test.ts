@@ -19,10 +19,10 @@ const WITHDRAWN = {sharedWithCompany: false, companyId: null};
 let company: TestCompany;
 let admin: TestAccount;
 
-beforeEach(async () => {
+async function createCompanyWithAdmin() {
   company = await createTestCompany();
   admin = await company.addMember('admin');
-});
+}
 
 function getAssignment() {
   return {sharedWithCompany: true, companyId: company.id};
@@ -51,6 +51,8 @@ async function countAssignedContacts(owner: TestAccount) {
 }
 
 describe.each(['changeMemberRole', 'removeMember'] as const)('%s', name => {
+  beforeAll(createCompanyWithAdmin);
+
   it('refuses a caller who is not an admin', async () => {
     const employee = await company.addMember('employee');
 
@@ -78,6 +80,8 @@ describe.each(['changeMemberRole', 'removeMember'] as const)('%s', name => {
 describe.each(['changeMemberRole', 'removeMember', 'leaveCompany'] as const)(
   '%s of an admin',
   name => {
+    beforeEach(createCompanyWithAdmin);
+
     it('is refused for the last admin of a company with other members', async () => {
       await company.addMember('employee');
 
@@ -103,6 +107,8 @@ describe.each(['changeMemberRole', 'removeMember', 'leaveCompany'] as const)(
 );
 
 describe('changeMemberRole', () => {
+  beforeEach(createCompanyWithAdmin);
+
   it('changes the user and member documents', async () => {
     const member = await company.addMember('employee');
 
@@ -125,29 +131,42 @@ describe('changeMemberRole', () => {
 });
 
 describe.each(['leaveCompany', 'removeMember'] as const)('%s of an employee', name => {
-  it("ends the membership and withdraws that member's contacts and lists only", async () => {
-    const member = await company.addMember('employee');
-    const [contactId] = await storeDocuments('contacts', member, {
-      ...getAssignment(),
-      isDirectlyAssigned: true,
-    });
-    const [listId] = await storeDocuments('lists', member, getAssignment());
-    await storeDocuments('contacts', admin, getAssignment());
+  let member: TestAccount;
+
+  beforeAll(async () => {
+    await createCompanyWithAdmin();
+    member = await company.addMember('employee');
+    await Promise.all([
+      storeDocuments('contacts', member, {...getAssignment(), isDirectlyAssigned: true}),
+      storeDocuments('lists', member, getAssignment()),
+      storeDocuments('contacts', admin, getAssignment()),
+    ]);
 
     await callAs(name === 'leaveCompany' ? member : admin, name, {memberId: member.userId});
+  });
 
+  it('ends the membership', async () => {
     expect(await readMembership(member)).toEqual(NO_MEMBERSHIP);
     expect(await readMember(company.id, member)).toBeUndefined();
-    expect(await readServerDocument('contacts', contactId)).toMatchObject({
-      ...WITHDRAWN,
-      isDirectlyAssigned: false,
-    });
-    expect(await readServerDocument('lists', listId)).toMatchObject(WITHDRAWN);
+  });
+
+  it.each([
+    ['contacts', {...WITHDRAWN, isDirectlyAssigned: false}],
+    ['lists', WITHDRAWN],
+  ])("withdraws that member's %s", async (collectionName, expectedFields) => {
+    expect(await readServerDocuments(collectionName, member.userId)).toMatchObject([
+      expectedFields,
+    ]);
+  });
+
+  it("keeps the other members' contacts assigned", async () => {
     expect(await countAssignedContacts(admin)).toBe(1);
   });
 });
 
 describe('removeMember', () => {
+  beforeEach(createCompanyWithAdmin);
+
   it('removes a member whose profile is malformed', async () => {
     const member = await company.addMember('partner');
     await writeServerDocument('users', member.userId, {phones: [42]});
@@ -157,6 +176,8 @@ describe('removeMember', () => {
 });
 
 describe('leaveCompany', () => {
+  beforeEach(createCompanyWithAdmin);
+
   it('deletes a company with its only member, who keeps its playbooks', async () => {
     const {playbookId} = await publishPlaybook(admin);
 

@@ -1,8 +1,8 @@
 import {randomUUID} from 'node:crypto';
 import {COLLECTION_NAMES} from '@pitchfolio/domain';
 import {deleteServerAccount} from '../../src/api/auth';
-import {callCompanyFunction} from '../../src/api/company';
 import {backdateSignIn, connectClient} from '../support/accountSessions';
+import {createTestCompany} from '../support/company';
 import {
   callAuthEmulator,
   createTestAccount,
@@ -11,6 +11,7 @@ import {
   writeServerDocument,
 } from '../support/server';
 import {waitUntil} from '../support/waitUntil';
+import {createSeller, type Seller} from './support/serverShares';
 
 const OWNED_COLLECTIONS = [
   ...COLLECTION_NAMES.filter(name => name !== 'users'),
@@ -18,51 +19,67 @@ const OWNED_COLLECTIONS = [
   'vcardRuns',
 ];
 
-async function createUser() {
-  const account = await createTestAccount();
-  return {userId: account.userId, firebase: await connectClient(account)};
-}
-
 async function createCompanyWithEmployee() {
-  const [admin, employee] = await Promise.all([createUser(), createUser()]);
-  await callCompanyFunction(admin.firebase, 'createCompany', {name: 'Brightline'});
-  const {companyId} = (await readServerDocument('users', admin.userId))!;
-  const {inviteCodes} = (await readServerDocument('companies', companyId))!;
-  await callCompanyFunction(employee.firebase, 'joinCompany', {code: inviteCodes.employee});
-  return {admin, employee, companyId};
+  const company = await createTestCompany();
+  const [admin, employee] = await Promise.all([
+    company.addMember('admin'),
+    company.addMember('employee'),
+  ]);
+  return {admin, employee, companyId: company.id};
 }
 
 async function hasAuthUser(userId: string) {
   return Boolean((await callAuthEmulator('accounts:lookup', {localId: [userId]})).users);
 }
 
-it("removes the sign-in and every document of the caller, and nobody else's", async () => {
-  const {userId, firebase} = await createUser();
+describe('after a deletion', () => {
   const otherUserId = randomUUID();
-  await Promise.all([
-    ...OWNED_COLLECTIONS.map(name => writeServerDocument(name, randomUUID(), {ownerId: userId})),
-    writeServerDocument(`users/${userId}/installs`, 'install', {lastSequence: 1}),
-    writeServerDocument('contacts', randomUUID(), {ownerId: otherUserId}),
-  ]);
+  let user: Seller;
+  let userId: string;
 
-  await deleteServerAccount(firebase);
-  await waitUntil(async () => !(await readServerDocument('accountDeletions', userId)));
+  beforeAll(async () => {
+    user = await createSeller();
+    userId = user.userId;
+    await Promise.all([
+      ...OWNED_COLLECTIONS.map(name => writeServerDocument(name, randomUUID(), {ownerId: userId})),
+      writeServerDocument(`users/${userId}/installs`, 'install', {lastSequence: 1}),
+      writeServerDocument('contacts', randomUUID(), {ownerId: otherUserId}),
+    ]);
 
-  const remainingDocuments = await Promise.all(
-    OWNED_COLLECTIONS.map(name => readServerDocuments(name, userId)),
-  );
-  expect(remainingDocuments.flat()).toEqual([]);
-  expect(await readServerDocument(`users/${userId}/installs`, 'install')).toBeUndefined();
-  expect(await readServerDocument('users', userId)).toEqual({
-    ownerId: userId,
-    deletedAt: expect.any(Number),
+    await deleteServerAccount(user.firebase);
+    await waitUntil(async () => !(await readServerDocument('accountDeletions', userId)));
   });
-  expect(await hasAuthUser(userId)).toBe(false);
-  expect(await readServerDocuments('contacts', otherUserId)).toHaveLength(1);
+
+  it.each(OWNED_COLLECTIONS)('has removed the %s of the caller', async name => {
+    expect(await readServerDocuments(name, userId)).toEqual([]);
+  });
+
+  it('has removed the installs of the caller', async () => {
+    expect(await readServerDocument(`users/${userId}/installs`, 'install')).toBeUndefined();
+  });
+
+  it('has replaced the profile with a deletion marker', async () => {
+    expect(await readServerDocument('users', userId)).toEqual({
+      ownerId: userId,
+      deletedAt: expect.any(Number),
+    });
+  });
+
+  it('has removed the Auth user', async () => {
+    expect(await hasAuthUser(userId)).toBe(false);
+  });
+
+  it('accepts a repeat of the request', async () => {
+    await expect(deleteServerAccount(user.firebase)).resolves.toBeNull();
+  });
+
+  it("has kept another user's documents", async () => {
+    expect(await readServerDocuments('contacts', otherUserId)).toHaveLength(1);
+  });
 });
 
 it('refuses a sign-in that is an hour old', async () => {
-  const {userId, firebase} = await createUser();
+  const {userId, firebase} = await createSeller();
   await backdateSignIn(firebase);
 
   await expect(deleteServerAccount(firebase)).rejects.toMatchObject({
@@ -74,7 +91,7 @@ it('refuses a sign-in that is an hour old', async () => {
 it('removes the caller from their company', async () => {
   const {employee, companyId} = await createCompanyWithEmployee();
 
-  await deleteServerAccount(employee.firebase);
+  await deleteServerAccount(await connectClient(employee));
 
   expect(
     await readServerDocument(`companies/${companyId}/members`, employee.userId),
@@ -84,7 +101,7 @@ it('removes the caller from their company', async () => {
 it('refuses the last admin of a company that has other members', async () => {
   const {admin} = await createCompanyWithEmployee();
 
-  await expect(deleteServerAccount(admin.firebase)).rejects.toMatchObject({
+  await expect(deleteServerAccount(await connectClient(admin))).rejects.toMatchObject({
     details: {reason: 'lastAdmin'},
   });
   expect(await readServerDocument('users', admin.userId)).toMatchObject({

@@ -1,3 +1,5 @@
+import type {SendShareEmailResponse} from '@pitchfolio/domain';
+import type {ReceivedMessage} from '../../dev/servers/testMailServer';
 import {callFunction} from '../../src/api/callFunction';
 import {countSmtpAttempts, createUniqueAddress, listMessages} from '../support/mailbox';
 import {callAuthEmulator, writeServerDocument} from '../support/server';
@@ -17,13 +19,20 @@ beforeAll(async () => {
   seller = await createSeller();
 });
 
-describe('message', () => {
-  it("comes from the seller's name at the service's address, with replies to the seller", async () => {
-    const share = await writeQueuedShare(seller);
+describe('a sent share', () => {
+  let share: Awaited<ReturnType<typeof writeQueuedShare>>;
+  let response: SendShareEmailResponse;
+  let messages: ReceivedMessage[];
 
-    await sendShare(seller, share);
+  beforeAll(async () => {
+    const content = {subject: "Welcome to St Anne's", finalText: "<b>St Anne's</b> 👍"};
+    share = await writeQueuedShare(seller, content);
+    response = await sendShare(seller, share);
+    messages = await listMessages(share.address);
+  });
 
-    expect(await listMessages(share.address)).toMatchObject([
+  it("comes from the seller's name at the service's address, with replies to the seller", () => {
+    expect(messages).toMatchObject([
       {
         from: {name: 'Alex Moreno', address: 'mail@pitchfolio.example'},
         replyTo: [{name: 'Alex Moreno', address: seller.email}],
@@ -32,15 +41,12 @@ describe('message', () => {
     ]);
   });
 
-  it('has a plain text part and an escaped HTML part, each with the signature', async () => {
-    const content = {subject: "Welcome to St Anne's", finalText: "<b>St Anne's</b> 👍"};
-    const share = await writeQueuedShare(seller, content);
+  it('has an unescaped subject', () => {
+    expect(messages[0].subject).toBe("Welcome to St Anne's");
+  });
 
-    await sendShare(seller, share);
-
-    const [message] = await listMessages(share.address);
-    expect(message.subject).toBe("Welcome to St Anne's");
-    expect(message.text.trim().split('\n')).toEqual([
+  it('has a plain text part with the signature', () => {
+    expect(messages[0].text.trim().split('\n')).toEqual([
       "<b>St Anne's</b> 👍",
       '',
       '-- ',
@@ -49,10 +55,31 @@ describe('message', () => {
       '+1 415 555 0100',
       seller.email,
     ]);
-    expect(message.html).toContain('&lt;b&gt;St Anne&#39;s&lt;/b&gt; 👍');
-    expect(message.html).toContain('Account Executive, Brightline');
   });
 
+  it('has an escaped HTML part with the signature', () => {
+    expect(messages[0].html).toContain('&lt;b&gt;St Anne&#39;s&lt;/b&gt; 👍');
+    expect(messages[0].html).toContain('Account Executive, Brightline');
+  });
+
+  it('is recorded as sent', async () => {
+    expect(response).toEqual({status: 'sent', attemptCount: 1, retryAfterMs: null});
+    expect(await readShare(share)).toMatchObject({status: 'sent', sentAt: expect.any(Number)});
+  });
+
+  it('counts in the score', async () => {
+    expect(await readScore(seller, share.address)).toMatchObject({sendCount: 1});
+  });
+
+  it.each([1, 2])('is not sent again by attempt %d', async attemptNumber => {
+    const {status} = await sendShare(seller, share, attemptNumber);
+
+    expect(status).toBe('sent');
+    expect(await countSmtpAttempts(share.address)).toBe(1);
+  });
+});
+
+describe('message', () => {
   it('gains no header from a newline in the subject or the name', async () => {
     const injection = `\r\nBcc: ${createUniqueAddress()}\r\nX-Extra: 1`;
     const namedSeller = await createSeller({profile: {name: `Alex${injection}`}});
@@ -79,16 +106,6 @@ describe('message', () => {
 });
 
 describe('idempotency', () => {
-  it('records the send and counts it in the score', async () => {
-    const share = await writeQueuedShare(seller);
-
-    const response = await sendShare(seller, share);
-
-    expect(response).toEqual({status: 'sent', attemptCount: 1, retryAfterMs: null});
-    expect(await readShare(share)).toMatchObject({status: 'sent', sentAt: expect.any(Number)});
-    expect(await readScore(seller, share.address)).toMatchObject({sendCount: 1});
-  });
-
   it('delivers one email for 20 concurrent calls', async () => {
     const share = await writeQueuedShare(seller);
 
@@ -97,19 +114,6 @@ describe('idempotency', () => {
     expect(await listMessages(share.address)).toHaveLength(1);
     expect(await readScore(seller, share.address)).toMatchObject({sendCount: 1});
   }, 180_000);
-
-  it.each([1, 2])(
-    'sends nothing more when attempt %d follows a sent email',
-    async attemptNumber => {
-      const share = await writeQueuedShare(seller);
-      await sendShare(seller, share);
-
-      const response = await sendShare(seller, share, attemptNumber);
-
-      expect(response.status).toBe('sent');
-      expect(await countSmtpAttempts(share.address)).toBe(1);
-    },
-  );
 });
 
 describe('access', () => {
@@ -155,6 +159,18 @@ describe('access', () => {
     await callAuthEmulator('accounts:update', {localId: newSeller.userId, emailVerified: true});
 
     expect(await sendShare(newSeller, share)).toMatchObject({status: 'sent', attemptCount: 1});
+  });
+
+  it("refuses an ID token that holds the account's former, unconfirmed address", async () => {
+    const newSeller = await createSeller({isEmailConfirmed: false});
+    const share = await writeQueuedShare(newSeller);
+    const localId = newSeller.userId;
+    await callAuthEmulator('accounts:update', {localId, email: createUniqueAddress()});
+    await callAuthEmulator('accounts:update', {localId, emailVerified: true});
+
+    await expect(sendShare(newSeller, share)).rejects.toMatchObject({
+      details: {reason: 'senderUnconfirmed'},
+    });
   });
 });
 

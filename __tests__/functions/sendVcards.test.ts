@@ -1,8 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import type {Contact, VcardRun} from '@pitchfolio/domain';
-import {hashText} from '../../functions/src/common/hashText';
+import {getEmailScoreId} from '../../functions/src/mail/emailScoreId';
 import {resumeVcardRun, startVcardRun} from '../../src/api/vcard';
-import {connectClient} from '../support/accountSessions';
 import {
   countSmtpAttempts,
   createUniqueAddress,
@@ -10,22 +9,21 @@ import {
   scriptSmtpReplies,
 } from '../support/mailbox';
 import {
-  createTestAccount,
   readServerDocument,
   readServerDocuments,
   type TestAccountOptions,
   writeServerDocument,
 } from '../support/server';
 import {createTestClient} from '../support/testClient';
-import {buildTestDraft, buildTestEmail} from '../support/testContext';
+import {buildTestEmail} from '../support/testContext';
 import {waitUntil} from '../support/waitUntil';
+import {createSeller, writeContact} from './support/serverShares';
 
 const DAY_MS = 86_400_000;
 const UNKNOWN_MAILBOX = {action: 'refuseRecipient', code: 550, text: '5.1.1 No such user'} as const;
 
-async function createSeller(options?: TestAccountOptions) {
-  const account = await createTestAccount(options);
-  const firebase = await connectClient(account);
+async function createVcardSender(options?: TestAccountOptions) {
+  const {firebase, ...account} = await createSeller(options);
   const {userId} = account;
   let contactCount = 0;
 
@@ -33,20 +31,7 @@ async function createSeller(options?: TestAccountOptions) {
   async function addContact(fields: Partial<Contact> = {}) {
     const id = `${userId}-${String(++contactCount).padStart(3, '0')}`;
     const address = createUniqueAddress();
-    await writeServerDocument('contacts', id, {
-      ...buildTestDraft({emails: [buildTestEmail(address)], industry: null, isOptedOut: false}),
-      ownerId: userId,
-      isDirectlyAssigned: false,
-      sharedWithCompany: false,
-      companyId: null,
-      mergedFrom: [],
-      mergedIntoId: null,
-      mergedDetails: null,
-      distinctFromIds: [],
-      createdAt: 0,
-      updatedAt: 0,
-      ...fields,
-    });
+    await writeContact(userId, {id, emails: [buildTestEmail(address)], ...fields});
     return {id, address};
   }
 
@@ -65,6 +50,9 @@ async function createSeller(options?: TestAccountOptions) {
   return {account, userId, firebase, addContact, startRun, waitForRun};
 }
 
+type VcardSender = Awaited<ReturnType<typeof createVcardSender>>;
+type TestContact = Awaited<ReturnType<VcardSender['addContact']>>;
+
 function countAttempts(...contacts: {address: string}[]) {
   return Promise.all(contacts.map(contact => countSmtpAttempts(contact.address)));
 }
@@ -75,13 +63,13 @@ describe('preconditions', () => {
     ['senderUnconfirmed', {isEmailConfirmed: false}],
     ['vcardRunTooSoon', {profile: {lastVcardRunAt: Date.now() - DAY_MS + 3_600_000}}],
   ])('refuses with %s', async (reason, options) => {
-    const seller = await createSeller(options);
+    const seller = await createVcardSender(options);
 
     await expect(seller.startRun()).rejects.toMatchObject({details: {reason}});
   });
 
   it('allows a run 24 hours after the last one', async () => {
-    const seller = await createSeller({profile: {lastVcardRunAt: Date.now() - DAY_MS}});
+    const seller = await createVcardSender({profile: {lastVcardRunAt: Date.now() - DAY_MS}});
     await seller.addContact();
 
     await seller.startRun();
@@ -90,7 +78,7 @@ describe('preconditions', () => {
   });
 
   it('starts one run for concurrent calls', async () => {
-    const seller = await createSeller();
+    const seller = await createVcardSender();
     const contact = await seller.addContact();
 
     const results = await Promise.allSettled([
@@ -109,7 +97,7 @@ describe('preconditions', () => {
   });
 
   it('accepts a repeated request without sending again', async () => {
-    const seller = await createSeller();
+    const seller = await createVcardSender();
     const contact = await seller.addContact();
     const runId = randomUUID();
     await seller.startRun({runId});
@@ -119,54 +107,68 @@ describe('preconditions', () => {
 
     expect(await countAttempts(contact)).toEqual([1]);
   });
-
-  it('does not count a run that reached nobody towards the limit', async () => {
-    const seller = await createSeller();
-    await scriptSmtpReplies((await seller.addContact()).address, [UNKNOWN_MAILBOX]);
-
-    await seller.startRun();
-    await seller.waitForRun();
-
-    expect(await readServerDocument('users', seller.userId)).toMatchObject({lastVcardRunAt: null});
-  });
 });
 
 describe('recipients', () => {
-  it('skips opted-out, excluded and unreachable contacts, and ignores absorbed and foreign ones', async () => {
-    const seller = await createSeller();
-    const recipient = await seller.addContact();
-    const excluded = await seller.addContact();
-    const others = await Promise.all([
-      seller.addContact({isOptedOut: true}),
-      seller.addContact({emails: []}),
-      seller.addContact({emails: [buildTestEmail('ana@')]}),
-      seller.addContact({emails: ['malformed' as never]}),
-      seller.addContact({mergedFrom: ['excluded-then-absorbed']}),
-      seller.addContact({mergedIntoId: recipient.id}),
-      seller.addContact({ownerId: randomUUID()}),
-    ]);
+  describe('among opted-out, excluded, unreachable, absorbed and foreign contacts', () => {
+    let seller: VcardSender;
+    let recipient: TestContact;
+    let otherContacts: TestContact[];
+    let run: VcardRun;
 
-    await seller.startRun({excludedContactIds: [excluded.id, 'excluded-then-absorbed']});
+    beforeAll(async () => {
+      seller = await createVcardSender();
+      recipient = await seller.addContact();
+      otherContacts = await Promise.all([
+        seller.addContact(),
+        seller.addContact({isOptedOut: true}),
+        seller.addContact({emails: []}),
+        seller.addContact({emails: [buildTestEmail('ana@')]}),
+        seller.addContact({emails: ['malformed' as never]}),
+        seller.addContact({mergedFrom: ['excluded-then-absorbed']}),
+        seller.addContact({mergedIntoId: recipient.id}),
+        seller.addContact({ownerId: randomUUID()}),
+      ]);
 
-    expect(await seller.waitForRun()).toMatchObject({
-      contactCount: 7,
-      sentCount: 1,
-      skippedCount: 6,
+      await seller.startRun({excludedContactIds: [otherContacts[0].id, 'excluded-then-absorbed']});
+      run = await seller.waitForRun();
     });
-    expect(await countAttempts(recipient, excluded, ...others)).toEqual([
-      1, 0, 0, 0, 0, 0, 0, 0, 0,
-    ]);
-    expect(await readServerDocuments('history', seller.userId)).toMatchObject([
-      {type: 'vcard', contactId: recipient.id},
-    ]);
+
+    it('emails the eligible contact only', async () => {
+      expect(await countAttempts(recipient, ...otherContacts)).toEqual([1, 0, 0, 0, 0, 0, 0, 0, 0]);
+    });
+
+    it('counts all but the absorbed and foreign ones as skipped', () => {
+      expect(run).toMatchObject({contactCount: 7, sentCount: 1, skippedCount: 6});
+    });
+
+    it('writes a history item for the recipient only', async () => {
+      expect(await readServerDocuments('history', seller.userId)).toMatchObject([
+        {type: 'vcard', contactId: recipient.id},
+      ]);
+    });
+  });
+
+  it('emails a contact that absorbed another before the run', async () => {
+    const seller = await createVcardSender();
+    const absorbed = await seller.addContact();
+    const survivor = await seller.addContact({
+      mergedFrom: [absorbed.id],
+      emails: [buildTestEmail(absorbed.address)],
+    });
+    await writeServerDocument('contacts', absorbed.id, {mergedIntoId: survivor.id});
+
+    await seller.startRun();
+
+    expect(await seller.waitForRun()).toMatchObject({sentCount: 1});
   });
 
   it('sends to the best address only', async () => {
-    const seller = await createSeller();
+    const seller = await createVcardSender();
     const emails = [buildTestEmail(createUniqueAddress()), buildTestEmail(createUniqueAddress())];
     const {address} = emails[1];
     await seller.addContact({emails});
-    await writeServerDocument('emailScores', `${seller.userId}_${hashText(address)}`, {
+    await writeServerDocument('emailScores', getEmailScoreId(seller.userId, address), {
       ownerId: seller.userId,
       address,
       sendCount: 2,
@@ -182,22 +184,43 @@ describe('recipients', () => {
 });
 
 describe('SMTP failures', () => {
-  it('counts a refused address as failed and marks it bounced', async () => {
-    const seller = await createSeller();
-    const {address} = await seller.addContact();
-    await scriptSmtpReplies(address, [UNKNOWN_MAILBOX]);
+  describe('when the only address is refused', () => {
+    let seller: VcardSender;
+    let contact: TestContact;
+    let run: VcardRun;
 
-    await seller.startRun();
+    beforeAll(async () => {
+      seller = await createVcardSender();
+      contact = await seller.addContact();
+      await scriptSmtpReplies(contact.address, [UNKNOWN_MAILBOX]);
 
-    expect(await seller.waitForRun()).toMatchObject({attemptedCount: 1, sentCount: 0});
-    expect(await readServerDocuments('emailScores', seller.userId)).toMatchObject([
-      {address, bounced: true},
-    ]);
-    expect(await readServerDocuments('history', seller.userId)).toEqual([]);
+      await seller.startRun();
+      run = await seller.waitForRun();
+    });
+
+    it('counts it as failed', () => {
+      expect(run).toMatchObject({attemptedCount: 1, sentCount: 0});
+    });
+
+    it('marks it bounced', async () => {
+      expect(await readServerDocuments('emailScores', seller.userId)).toMatchObject([
+        {address: contact.address, bounced: true},
+      ]);
+    });
+
+    it('writes no history item', async () => {
+      expect(await readServerDocuments('history', seller.userId)).toEqual([]);
+    });
+
+    it('does not count the run towards the 24-hour limit', async () => {
+      expect(await readServerDocument('users', seller.userId)).toMatchObject({
+        lastVcardRunAt: null,
+      });
+    });
   });
 
   it('retries a temporary failure', async () => {
-    const seller = await createSeller();
+    const seller = await createVcardSender();
     const {address} = await seller.addContact();
     await scriptSmtpReplies(address, [
       {action: 'refuseRecipient', code: 451, text: '4.3.0 Try later'},
@@ -210,7 +233,7 @@ describe('SMTP failures', () => {
   });
 
   it('neither resends nor lifts the limit when SMTP may have accepted the email', async () => {
-    const seller = await createSeller();
+    const seller = await createVcardSender();
     const contact = await seller.addContact();
     await scriptSmtpReplies(contact.address, [{action: 'dropAfterMessage'}]);
 
@@ -223,9 +246,9 @@ describe('SMTP failures', () => {
 });
 
 describe('an interrupted run', () => {
-  /** Stores the state that a worker leaves when it dies after claiming the first contact. */
+  /** Stores the state that a worker leaves when it crashes after claiming the first contact. */
   async function createInterruptedRun(contactCount: number) {
-    const seller = await createSeller();
+    const seller = await createVcardSender();
     const {userId} = seller;
     const contacts = await Promise.all(
       Array.from({length: contactCount}, () => seller.addContact()),
@@ -236,6 +259,10 @@ describe('an interrupted run', () => {
       runId: 'run',
       sender,
       excludedContactIds: [],
+    });
+    await writeServerDocument('bounceTokens', randomUUID(), {
+      ownerId: userId,
+      address: contacts[0].address,
     });
     const vcardRun: VcardRun = {
       id: 'run',
@@ -269,6 +296,20 @@ describe('an interrupted run', () => {
 
     expect(await seller.waitForRun()).toMatchObject({attemptedCount: 46, sentCount: 45});
     expect(await countAttempts(...contacts)).toEqual([0, ...Array(45).fill(1)]);
+  });
+
+  it('skips a contact that has absorbed an emailed one during the run', async () => {
+    const {seller, contacts} = await createInterruptedRun(2);
+    const [absorbed, survivor] = contacts;
+    await writeServerDocument('contacts', absorbed.id, {mergedIntoId: survivor.id});
+    await writeServerDocument('contacts', survivor.id, {
+      mergedFrom: [absorbed.id],
+      emails: [buildTestEmail(absorbed.address)],
+    });
+
+    await resumeVcardRun(seller.firebase);
+
+    expect(await seller.waitForRun()).toMatchObject({sentCount: 0, skippedCount: 1});
   });
 
   it('ignores a contact that was added after the confirmation', async () => {

@@ -11,9 +11,15 @@ import {
   signInWithPassword,
 } from '../../src/api/auth';
 import {callFunction} from '../../src/api/callFunction';
+import type {FirebaseClient} from '../../src/api/firebaseClient';
 import {connectClient} from '../support/accountSessions';
 import {createUniqueAddress, listMessages, scriptSmtpReplies} from '../support/mailbox';
-import {createTestAccount, readServerDocument, writeServerDocument} from '../support/server';
+import {
+  createTestAccount,
+  readServerDocument,
+  type TestAccount,
+  writeServerDocument,
+} from '../support/server';
 import {buildWrongCode, readSignInMail} from '../support/signInMail';
 
 /** Requests a link from a signed-out client. */
@@ -146,16 +152,16 @@ describe('mintToken', () => {
     expect(results.map(result => result.status).sort()).toEqual(['fulfilled', 'rejected']);
   });
 
-  it('refuses an expired link and code', async () => {
-    const {firebase, email, token, code} = await requestChallenge();
+  it.each([
+    ['token', 'linkExpired'],
+    ['code', 'codeExpired'],
+  ] as const)('refuses an expired %s', async (field, reason) => {
+    const {firebase, email, ...mail} = await requestChallenge();
     await writeServerDocument('signInChallenges', hashText(email), {expiresAt: Timestamp.now()});
 
-    await expect(signInWithEmailCredential(firebase, {email, token})).rejects.toMatchObject(
-      buildRefusal('linkExpired'),
-    );
-    await expect(signInWithEmailCredential(firebase, {email, code})).rejects.toMatchObject(
-      buildRefusal('codeExpired'),
-    );
+    const call = callFunction(firebase, 'mintToken', {email, [field]: mail[field]});
+
+    await expect(call).rejects.toMatchObject(buildRefusal(reason));
   });
 
   it("refuses one address's token for another address", async () => {
@@ -183,25 +189,41 @@ describe('mintToken', () => {
     });
   });
 
-  it('removes the password and sessions of an unconfirmed account for a signed-out caller', async () => {
-    const account = await createTestAccount({isEmailConfirmed: false});
-    const earlierClient = await connectClient(account);
-    const {firebase, email, token} = await requestChallenge(account.email);
+  describe('for the signed-out owner of an unconfirmed account', () => {
+    let account: TestAccount;
+    let earlierClient: FirebaseClient;
+    let newClient: FirebaseClient;
+    let result: object;
 
-    const result = await signInWithEmailCredential(firebase, {email, token});
+    beforeAll(async () => {
+      account = await createTestAccount({isEmailConfirmed: false});
+      earlierClient = await connectClient(account);
+      const {firebase, email, token} = await requestChallenge(account.email);
+      newClient = firebase;
 
-    expect(result).toEqual({isPasswordRemoved: true});
-    expect(
-      (await getDocFromServer(doc(firebase.firestore, 'users', account.userId))).get('name'),
-    ).toBe('Alex Moreno');
-    await expect(
-      getDocFromServer(doc(earlierClient.firestore, 'users', account.userId)),
-    ).rejects.toMatchObject({code: 'permission-denied'});
-    await expect(callFunction(earlierClient, 'deleteAccount', {})).rejects.toMatchObject({
-      code: 'functions/unauthenticated',
+      result = await signInWithEmailCredential(newClient, {email, token});
     });
-    await expect(signInWithPassword(earlierClient, account)).rejects.toMatchObject({
-      code: 'auth/wrong-password',
+
+    function readProfile(client: FirebaseClient) {
+      return getDocFromServer(doc(client.firestore, 'users', account.userId));
+    }
+
+    it('keeps the data', async () => {
+      expect((await readProfile(newClient)).get('name')).toBe('Alex Moreno');
+    });
+
+    it('ends earlier sessions', async () => {
+      await expect(readProfile(earlierClient)).rejects.toMatchObject({code: 'permission-denied'});
+      await expect(callFunction(earlierClient, 'deleteAccount', {})).rejects.toMatchObject({
+        code: 'functions/unauthenticated',
+      });
+    });
+
+    it('removes the password', async () => {
+      expect(result).toEqual({isPasswordRemoved: true});
+      await expect(signInWithPassword(earlierClient, account)).rejects.toMatchObject({
+        code: 'auth/wrong-password',
+      });
     });
   });
 
@@ -239,19 +261,31 @@ describe('confirmEmail', () => {
 });
 
 describe('resetPassword', () => {
-  it('replaces the password and ends earlier sessions', async () => {
-    const account = await createTestAccount();
-    const earlierClient = await connectClient(account);
-    const {firebase, email, code} = await requestChallenge(account.email);
+  describe('with the right code', () => {
+    let account: TestAccount;
+    let earlierClient: FirebaseClient;
+    let newClient: FirebaseClient;
 
-    await resetPassword(firebase, {credential: {email, code}, password: 'a new password'});
+    beforeAll(async () => {
+      account = await createTestAccount();
+      earlierClient = await connectClient(account);
+      const {firebase, email, code} = await requestChallenge(account.email);
+      newClient = firebase;
 
-    expect(firebase.auth.currentUser?.uid).toBe(account.userId);
-    await expect(callFunction(earlierClient, 'deleteAccount', {})).rejects.toMatchObject({
-      code: 'functions/unauthenticated',
+      await resetPassword(newClient, {credential: {email, code}, password: 'a new password'});
     });
-    await expect(signInWithPassword(earlierClient, account)).rejects.toMatchObject({
-      code: 'auth/wrong-password',
+
+    it('replaces the password', async () => {
+      expect(newClient.auth.currentUser?.uid).toBe(account.userId);
+      await expect(signInWithPassword(earlierClient, account)).rejects.toMatchObject({
+        code: 'auth/wrong-password',
+      });
+    });
+
+    it('ends earlier sessions', async () => {
+      await expect(callFunction(earlierClient, 'deleteAccount', {})).rejects.toMatchObject({
+        code: 'functions/unauthenticated',
+      });
     });
   });
 

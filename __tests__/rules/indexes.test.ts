@@ -53,6 +53,9 @@ const QUERIES_BY_FILE: Record<string, QueryShape[]> = {
   'functions/src/company/withdrawal.ts': [
     {collections: ['contacts', 'lists'], filters: ['ownerId', 'companyId']},
   ],
+  'functions/src/mail/deliveryRecords.ts': [
+    {collections: ['bounceTokens'], filters: ['ownerId', 'address']},
+  ],
   'functions/src/vcard/recipients.ts': [
     {
       collections: ['contacts'],

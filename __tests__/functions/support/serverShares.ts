@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {type Contact, EMPTY_CONTACT_DETAILS, type Share} from '@pitchfolio/domain';
 import {callSendShareEmail} from '../../../src/api/sharing';
-import {registerCleanup} from '../../support/cleanup';
+import {connectClient} from '../../support/accountSessions';
 import {createUniqueAddress} from '../../support/mailbox';
 import {
   createTestAccount,
@@ -10,20 +10,19 @@ import {
   type TestAccountOptions,
   writeServerDocument,
 } from '../../support/server';
-import {connectFirebase, disconnectFirebase} from '../../support/testClient';
 
 export type Seller = Awaited<ReturnType<typeof createSeller>>;
 
 /** A signed-in account without a phone, so that nothing but the test calls the functions. */
 export async function createSeller(options?: TestAccountOptions) {
   const account = await createTestAccount(options);
-  const firebase = await connectFirebase(account);
-  registerCleanup(() => disconnectFirebase(firebase));
-  return {...account, firebase};
+  return {...account, firebase: await connectClient(account)};
 }
 
-export async function writeContact(ownerId: string, fields: Partial<Contact> = {}) {
-  const id = randomUUID();
+export async function writeContact(
+  ownerId: string,
+  {id = randomUUID(), ...fields}: Partial<Contact> = {},
+) {
   const contact: Omit<Contact, 'id'> = {
     ...EMPTY_CONTACT_DETAILS,
     ownerId,

@@ -1,7 +1,7 @@
 import {setTimeout} from 'node:timers/promises';
 import {FirebaseAuthError, type UserRecord} from 'firebase-admin/auth';
 import {auth} from '../common/admin';
-import {getUserReference} from '../company/references';
+import {getUserReference} from '../common/getUserReference';
 
 export async function findAuthUser(email: string): Promise<UserRecord | null> {
   return auth.getUserByEmail(email).catch(ignoreMissingUser);

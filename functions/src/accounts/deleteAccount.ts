@@ -1,16 +1,21 @@
 import {onCall} from 'firebase-functions/https';
 import {firestore} from '../common/admin';
+import {buildRefusal} from '../common/buildRefusal';
+import {getUserReference} from '../common/getUserReference';
 import {authenticateCaller} from '../common/requests';
-import {getUserReference} from '../company/references';
 import {removeFromCompany} from '../company/removeFromCompany';
 import {deleteAuthUser} from './authUsers';
-import {buildRefusal} from './buildRefusal';
 import {getChallengeReference} from './signInChallenges';
 
 const MAX_SIGN_IN_AGE_SECONDS = 5 * 60;
 
 /** Closes the caller's account. `purgeAccount` then deletes its documents. */
-export const deleteAccount = onCall({timeoutSeconds: 540}, async (request): Promise<void> => {
+export const deleteAccount = onCall(async (request): Promise<void> => {
+  // A repeat after a lost response must succeed, or the phone would never erase its copy.
+  if (request.auth && (await getUserReference(request.auth.uid).get()).get('deletedAt')) {
+    return;
+  }
+
   const user = await authenticateCaller(request);
   const signInAgeSeconds = Math.floor(Date.now() / 1000) - (request.auth?.token.auth_time ?? 0);
   if (signInAgeSeconds > MAX_SIGN_IN_AGE_SECONDS) {

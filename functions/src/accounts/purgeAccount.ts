@@ -2,7 +2,7 @@ import {COLLECTION_NAMES} from '@pitchfolio/domain';
 import type {Query} from 'firebase-admin/firestore';
 import {onDocumentCreated} from 'firebase-functions/firestore';
 import {firestore} from '../common/admin';
-import {getUserReference} from '../company/references';
+import {getUserReference} from '../common/getUserReference';
 import {deleteAuthUser} from './authUsers';
 
 const PAGE_SIZE = 400;

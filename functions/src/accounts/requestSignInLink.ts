@@ -1,10 +1,10 @@
 import {signInLinkRequestSchema} from '@pitchfolio/domain';
 import {onCall} from 'firebase-functions/https';
 import {defineString} from 'firebase-functions/params';
+import {buildRefusal} from '../common/buildRefusal';
 import {consumeRateLimit, type RateLimit} from '../common/rateLimit';
 import {parseRequest} from '../common/requests';
 import {MAIL_SECRETS, sendMail} from '../mail';
-import {buildRefusal} from './buildRefusal';
 import {createSignInChallenge} from './signInChallenges';
 import {buildSignInMail} from './signInMail';
 

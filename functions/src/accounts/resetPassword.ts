@@ -1,8 +1,8 @@
 import {resetPasswordRequestSchema} from '@pitchfolio/domain';
 import {onCall} from 'firebase-functions/https';
+import {buildRefusal} from '../common/buildRefusal';
 import {parseRequest} from '../common/requests';
 import {findAuthUser, resetCredentials} from './authUsers';
-import {buildRefusal} from './buildRefusal';
 import {redeemSignInChallenge} from './signInChallenges';
 
 /** Sets a new password for the holder of an emailed link or code, and ends all sessions. */

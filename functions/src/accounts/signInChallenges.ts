@@ -8,8 +8,8 @@ import {
 } from '@pitchfolio/domain';
 import {type DocumentReference, Timestamp} from 'firebase-admin/firestore';
 import {firestore} from '../common/admin';
+import {buildRefusal} from '../common/buildRefusal';
 import {hashText} from '../common/hashText';
-import {buildRefusal} from './buildRefusal';
 
 const MAX_GUESS_COUNT = 5;
 const SECRET_BYTES = 32;
@@ -52,7 +52,7 @@ export async function createSignInChallenge(email: string): Promise<SignInSecret
   return {token, code};
 }
 
-// Wrong guesses disable only the code, so a stranger's guesses cannot block the link.
+// Wrong guesses disable only the code, so another caller's guesses cannot block the link.
 async function findRefusalReason(
   challenge: SignInChallenge | undefined,
   credential: EmailCredential,

@@ -1,8 +1,9 @@
 import {SIGN_IN_LINK_LIFETIME_MINUTES, type SignInLinkRequest} from '@pitchfolio/domain';
-import {escapeHtml, type OutgoingMail} from '../mail';
+import escapeHtml from 'escape-html';
+import type {OutgoingMail} from '../mail';
 import type {SignInSecrets} from './signInChallenges';
 
-const WORDING: Record<SignInLinkRequest['purpose'], {subject: string; action: string}> = {
+const TEXTS_BY_PURPOSE: Record<SignInLinkRequest['purpose'], {subject: string; action: string}> = {
   signIn: {subject: 'Sign in to Pitchfolio', action: 'Sign in'},
   confirmEmail: {subject: 'Confirm your email address for Pitchfolio', action: 'Confirm address'},
   resetPassword: {subject: 'Reset your Pitchfolio password', action: 'Choose a new password'},
@@ -23,7 +24,7 @@ export function buildSignInMail(
   {token, code}: SignInSecrets,
   pageUrl: string,
 ): OutgoingMail {
-  const {subject, action} = WORDING[purpose];
+  const {subject, action} = TEXTS_BY_PURPOSE[purpose];
   const link = `${pageUrl}#${new URLSearchParams({email, purpose, token})}`;
   return {
     to: email,

@@ -13,7 +13,7 @@ const PRIVATE_VALUE_PATTERN = new RegExp(
   'gi',
 );
 
-export interface MaskedText {
+interface MaskedText {
   text: string;
   valuesByPlaceholder: Map<string, string>;
 }
@@ -38,7 +38,7 @@ export function restorePrivateValues({text, valuesByPlaceholder}: MaskedText): s
   return text.replace(PLACEHOLDER_PATTERN, placeholder => valuesByPlaceholder.get(placeholder)!);
 }
 
-/** Removes the same values for good, from context that must not end up in the message. */
+/** Removes the same values irreversibly, from context that must not end up in the message. */
 export function removePrivateValues(text: string): string {
   return text.replace(PRIVATE_VALUE_PATTERN, '(removed)');
 }

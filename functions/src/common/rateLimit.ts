@@ -1,6 +1,6 @@
 import {Timestamp} from 'firebase-admin/firestore';
-import {HttpsError} from 'firebase-functions/https';
 import {firestore} from './admin';
+import {buildRefusal} from './buildRefusal';
 import {hashText} from './hashText';
 
 export interface RateLimit {
@@ -12,7 +12,7 @@ export interface RateLimit {
 
 /**
  * Counts one request by `subject`, such as a user id or an email address, or throws
- * `resource-exhausted`. A window starts with its first request.
+ * `rateLimited`. A window starts with its first request.
  */
 export async function consumeRateLimit(limit: RateLimit, subject: string): Promise<void> {
   const reference = firestore.collection('rateLimits').doc(`${limit.name}-${hashText(subject)}`);
@@ -24,10 +24,9 @@ export async function consumeRateLimit(limit: RateLimit, subject: string): Promi
       return;
     }
     if (counter.count >= limit.maxCount) {
-      throw new HttpsError(
-        'resource-exhausted',
+      throw buildRefusal(
+        'rateLimited',
         `${limit.name} allows ${limit.maxCount} requests in ${limit.windowMs} ms`,
-        {reason: 'rateLimited'},
       );
     }
     transaction.update(reference, {count: counter.count + 1});

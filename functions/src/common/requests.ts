@@ -1,7 +1,7 @@
 import {parseStoredDocument, type User} from '@pitchfolio/domain';
 import {type CallableRequest, HttpsError} from 'firebase-functions/https';
 import type {z} from 'zod';
-import {firestore} from './admin';
+import {getUserReference} from './getUserReference';
 
 /** Returns `request.data` as parsed by `schema`, or throws `invalid-argument`. */
 export function parseRequest<Schema extends z.ZodType>(
@@ -25,7 +25,7 @@ export async function authenticateCaller(request: CallableRequest): Promise<User
     throw new HttpsError('unauthenticated', 'The request has no ID token');
   }
   const {uid, token} = request.auth;
-  const data = (await firestore.collection('users').doc(uid).get()).data();
+  const data = (await getUserReference(uid).get()).data();
   if (data?.deletedAt || token.auth_time < (data?.sessionsValidAfter ?? 0)) {
     throw new HttpsError('unauthenticated', `The session of user ${uid} has ended`);
   }

@@ -1,7 +1,7 @@
 import type {QueryDocumentSnapshot, Transaction} from 'firebase-admin/firestore';
 import {firestore} from '../common/admin';
+import {buildRefusal} from '../common/buildRefusal';
 import {addSyncedAt} from '../common/documents';
-import {buildCompanyRefusal} from './buildCompanyRefusal';
 import {getMembersReference} from './references';
 
 // Both exported functions write, so they must follow every other read of their transaction.
@@ -32,10 +32,7 @@ export async function transferCompanyPlaybooks(
   );
   const successor = admins.docs.find(admin => admin.id !== adminId);
   if (!successor) {
-    throw buildCompanyRefusal(
-      'lastAdmin',
-      `User ${adminId} is the only admin of company ${companyId}`,
-    );
+    throw buildRefusal('lastAdmin', `User ${adminId} is the only admin of company ${companyId}`);
   }
 
   const playbooks = await listCompanyPlaybooks(transaction, companyId, adminId);

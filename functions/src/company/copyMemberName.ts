@@ -1,6 +1,7 @@
 import {onDocumentUpdated} from 'firebase-functions/firestore';
 import {firestore} from '../common/admin';
-import {getMembersReference, getUserReference} from './references';
+import {getUserReference} from '../common/getUserReference';
+import {getMembersReference} from './references';
 
 /** Copies a changed profile name to the member document, which the rest of the company reads. */
 export const copyMemberName = onDocumentUpdated(

@@ -1,9 +1,9 @@
 import {joinCompanyRequestSchema} from '@pitchfolio/domain';
 import {onCall} from 'firebase-functions/https';
 import {firestore} from '../common/admin';
+import {buildRefusal} from '../common/buildRefusal';
 import {consumeRateLimit, type RateLimit} from '../common/rateLimit';
 import {authenticateCaller, parseRequest} from '../common/requests';
-import {buildCompanyRefusal} from './buildCompanyRefusal';
 import {findInvitation} from './inviteCodes';
 import {addMember, assertCanJoin} from './membership';
 import {getCompanyReference} from './references';
@@ -18,14 +18,14 @@ export const joinCompany = onCall(async (request): Promise<void> => {
 
   const invitation = await findInvitation(code);
   if (!invitation) {
-    throw buildCompanyRefusal('unknownInviteCode', 'data.code matches no company');
+    throw buildRefusal('unknownInviteCode', 'data.code matches no company');
   }
   const {company, role} = invitation;
   await firestore.runTransaction(async transaction => {
     await assertCanJoin(transaction, user.id);
     const currentCompany = await transaction.get(getCompanyReference(company.id));
     if (currentCompany.get(`inviteCodes.${role}`) !== code) {
-      throw buildCompanyRefusal('unknownInviteCode', 'data.code was revoked during the request');
+      throw buildRefusal('unknownInviteCode', 'data.code was revoked during the request');
     }
     addMember(transaction, company, user, role);
   });

@@ -7,9 +7,10 @@ import {
 } from '@pitchfolio/domain';
 import type {Transaction} from 'firebase-admin/firestore';
 import {HttpsError} from 'firebase-functions/https';
+import {buildRefusal} from '../common/buildRefusal';
 import {addSyncedAt} from '../common/documents';
-import {buildCompanyRefusal} from './buildCompanyRefusal';
-import {getDepartureReference, getMembersReference, getUserReference} from './references';
+import {getUserReference} from '../common/getUserReference';
+import {getDepartureReference, getMembersReference} from './references';
 
 // Membership is read inside the transaction that changes it, so concurrent calls cannot put a user
 // in two companies or leave a company without an admin.
@@ -21,7 +22,7 @@ export async function getAdministeredCompanyId(
 ): Promise<string> {
   const user = await transaction.get(getUserReference(userId));
   if (user.get('role') !== 'admin') {
-    throw buildCompanyRefusal(
+    throw buildRefusal(
       'notAdmin',
       `User ${userId} must have role "admin", got "${user.get('role')}"`,
     );
@@ -36,10 +37,7 @@ export async function getMember(
 ): Promise<CompanyMember> {
   const member = await transaction.get(getMembersReference(companyId).doc(memberId));
   if (!member.exists) {
-    throw buildCompanyRefusal(
-      'memberNotFound',
-      `memberId ${memberId} is not in company ${companyId}`,
-    );
+    throw buildRefusal('memberNotFound', `memberId ${memberId} is not in company ${companyId}`);
   }
   return companyMemberSchema.parse({...member.data(), id: memberId});
 }
@@ -54,13 +52,13 @@ export async function assertCanJoin(transaction: Transaction, userId: string): P
     throw new HttpsError('unauthenticated', `User ${userId} is deleted`);
   }
   if (user.get('companyId')) {
-    throw buildCompanyRefusal(
+    throw buildRefusal(
       'alreadyMember',
       `User ${userId} is already in company ${user.get('companyId')}`,
     );
   }
   if (departure.exists) {
-    throw buildCompanyRefusal(
+    throw buildRefusal(
       'departurePending',
       `User ${userId} still has documents assigned to company ${departure.get('companyId')}`,
     );

@@ -1,10 +1,6 @@
 import type {CollectionReference, DocumentReference} from 'firebase-admin/firestore';
 import {firestore} from '../common/admin';
 
-export function getUserReference(userId: string): DocumentReference {
-  return firestore.collection('users').doc(userId);
-}
-
 export function getCompanyReference(companyId: string): DocumentReference {
   return firestore.collection('companies').doc(companyId);
 }

@@ -1,13 +1,9 @@
 import {FieldValue, type Transaction} from 'firebase-admin/firestore';
 import {firestore} from '../common/admin';
+import {getUserReference} from '../common/getUserReference';
 import {transferCompanyPlaybooks, unpublishCompanyPlaybooks} from './companyPlaybooks';
 import {getMember, setUserMembership} from './membership';
-import {
-  getCompanyReference,
-  getDepartureReference,
-  getMembersReference,
-  getUserReference,
-} from './references';
+import {getCompanyReference, getDepartureReference, getMembersReference} from './references';
 import {advanceDeparture} from './withdrawal';
 
 /**

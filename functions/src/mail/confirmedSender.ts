@@ -1,15 +1,14 @@
-import {HttpsError} from 'firebase-functions/https';
+import type {User} from '@pitchfolio/domain';
 import {auth} from '../common/admin';
+import {buildRefusal} from '../common/buildRefusal';
 
 /**
- * Throws `failed-precondition` unless the user's own address is confirmed. It reads Auth, because
- * the claim in an ID token can be an hour old.
+ * Throws `senderUnconfirmed` unless `sender.email` is the account's current, confirmed address. It
+ * reads Auth, because the claims in an ID token can be an hour old.
  */
-export async function assertConfirmedSender(userId: string): Promise<void> {
-  const {emailVerified} = await auth.getUser(userId);
-  if (!emailVerified) {
-    throw new HttpsError('failed-precondition', `The address of user ${userId} is not confirmed`, {
-      reason: 'senderUnconfirmed',
-    });
+export async function assertConfirmedSender(sender: User): Promise<void> {
+  const {email, emailVerified} = await auth.getUser(sender.id);
+  if (!emailVerified || email !== sender.email) {
+    throw buildRefusal('senderUnconfirmed', `The address of user ${sender.id} is not confirmed`);
   }
 }

@@ -42,6 +42,7 @@ export function createBounceToken(writer: DocumentWriter, target: BounceTarget):
   const token = generateBounceToken();
   const tokenDocument: BounceTokenDocument = {
     ...target,
+    address: normalizeEmailAddress(target.address),
     isReported: false,
     expiresAt: Timestamp.fromMillis(Date.now() + BOUNCE_TOKEN_TTL_MS),
   };
@@ -57,6 +58,22 @@ export async function findUnreportedBounceTarget(
   const snapshot = await transaction.get(getBounceTokenReference(token));
   const tokenDocument = snapshot.data() as BounceTokenDocument | undefined;
   return tokenDocument && !tokenDocument.isReported ? tokenDocument : null;
+}
+
+/** Returns the owner's messages to `address` whose tokens were created after `startTime`. */
+export async function listBounceTargets(
+  ownerId: string,
+  address: string,
+  startTime: number,
+): Promise<BounceTarget[]> {
+  const {docs} = await firestore
+    .collection('bounceTokens')
+    .where('ownerId', '==', ownerId)
+    .where('address', '==', normalizeEmailAddress(address))
+    .get();
+  return docs
+    .filter(snapshot => snapshot.createTime.toMillis() > startTime)
+    .map(snapshot => snapshot.data() as BounceTokenDocument);
 }
 
 export function markBounceReported(transaction: Transaction, token: string): void {

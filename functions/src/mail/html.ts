@@ -1,19 +1,8 @@
 import {LINK_PATTERN} from '@pitchfolio/domain';
-
-const HTML_ENTITIES: Record<string, string> = {
-  '&': '&amp;',
-  '<': '&lt;',
-  '>': '&gt;',
-  '"': '&quot;',
-  "'": '&#39;',
-};
+import escapeHtml from 'escape-html';
 
 // With a capturing group, `split` puts each link at an odd index.
 const LINK_SEPARATOR_PATTERN = new RegExp(`(${LINK_PATTERN.source})`, 'i');
-
-export function escapeHtml(text: string): string {
-  return text.replace(/[&<>"']/g, character => HTML_ENTITIES[character]);
-}
 
 function buildAnchor(link: string): string {
   const url = /^https?:\/\//i.test(link) ? link : `https://${link}`;

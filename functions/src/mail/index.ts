@@ -4,10 +4,10 @@ export {
   createBounceToken,
   findUnreportedBounceTarget,
   getEmailScoreReference,
+  listBounceTargets,
   markBounceReported,
   recordEmailScore,
 } from './deliveryRecords';
-export {escapeHtml} from './html';
 export {createMailer, type Mailer, type OutgoingMail, sendMail} from './mailer';
 export {type BounceReport, buildBounceRecipient, parseBounceReport} from './parseBounceReport';
 export {buildSellerMail} from './sellerMail';

@@ -106,7 +106,7 @@ function buildResponse({status, attemptCount, nextAttemptAt}: Share): SendShareE
 async function handleSendShareEmail(request: CallableRequest): Promise<SendShareEmailResponse> {
   const sender = await authenticateCaller(request);
   const attempt = parseRequest(sendShareEmailRequestSchema, request);
-  await assertConfirmedSender(sender.id);
+  await assertConfirmedSender(sender);
 
   // Created before the claim, so that invalid SMTP settings leave the share queued.
   const mailer = createMailer();

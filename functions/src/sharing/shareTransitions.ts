@@ -3,7 +3,7 @@ import type {SendOutcome} from '../mail';
 
 export const SEND_FUNCTION_TIMEOUT_SECONDS = 60;
 
-// Longer than the function's timeout, so that only an attempt that has died can expire.
+// Longer than the function's timeout, so that a running attempt never expires.
 const ATTEMPT_LEASE_MS = (SEND_FUNCTION_TIMEOUT_SECONDS + 30) * 1000;
 
 const RETRY_DELAYS_MS = [5_000, 30_000, 120_000];

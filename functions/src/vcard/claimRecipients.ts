@@ -11,7 +11,7 @@ export interface ClaimedRecipient extends VcardRecipient {
 /**
  * Moves the run's cursor past the next page of contacts and returns its recipients, or returns null
  * when the run is over. The cursor commits before any email is sent, so no worker can receive a
- * contact twice. The recipients of a worker that dies are reported as failed.
+ * contact twice. The recipients of a worker that crashes are reported as failed.
  */
 export async function claimRecipients(
   task: VcardTask,

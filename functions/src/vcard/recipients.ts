@@ -7,7 +7,7 @@ import {
 import {FieldPath, type Query} from 'firebase-admin/firestore';
 import {firestore} from '../common/admin';
 import {parseDocument} from '../common/documents';
-import {getEmailScoreReference} from '../mail';
+import {getEmailScoreReference, listBounceTargets} from '../mail';
 
 const PAGE_SIZE = 20;
 
@@ -45,6 +45,18 @@ async function readEmailScores(
   return new Map(scores.map(score => [score.address, score]));
 }
 
+/** A merge during the run can give a later contact the address of one that was already emailed. */
+async function isRepeatedByMerge(
+  {contact, address}: VcardRecipient,
+  startedAt: number,
+): Promise<boolean> {
+  if (contact.mergedFrom.length === 0) {
+    return false;
+  }
+  const targets = await listBounceTargets(contact.ownerId, address, startedAt);
+  return targets.some(target => !target.attempt);
+}
+
 /** Reads the contacts that follow `afterContactId` in id order, and picks their best addresses. */
 export async function readRecipientPage(
   {ownerId, excludedIds, startedAt}: RecipientFilter,
@@ -57,7 +69,11 @@ export async function readRecipientPage(
   const contacts = snapshots
     .flatMap(snapshot => parseDocument('contacts', snapshot) ?? [])
     .filter(contact => ![contact.id, ...contact.mergedFrom].some(id => excludedIds.has(id)));
-  const recipients = selectVcardRecipients(contacts, await readEmailScores(ownerId, contacts));
+  const candidates = selectVcardRecipients(contacts, await readEmailScores(ownerId, contacts));
+  const repeatFlags = await Promise.all(
+    candidates.map(candidate => isRepeatedByMerge(candidate, startedAt)),
+  );
+  const recipients = candidates.filter((_candidate, index) => !repeatFlags[index]);
 
   return {
     recipients,

@@ -2,7 +2,7 @@ import type {User, VcardRun} from '@pitchfolio/domain';
 import type {DocumentReference, Transaction} from 'firebase-admin/firestore';
 import {firestore} from '../common/admin';
 import {addSyncedAt} from '../common/documents';
-import {getUserReference} from '../company/references';
+import {getUserReference} from '../common/getUserReference';
 
 // A run's progress is `vcardRun` in the user document, which phones download.
 

@@ -4,10 +4,10 @@ import {
   sendVcardsRequestSchema,
 } from '@pitchfolio/domain';
 import {HttpsError, onCall} from 'firebase-functions/https';
-import {buildRefusal} from '../accounts/buildRefusal';
 import {firestore} from '../common/admin';
+import {buildRefusal} from '../common/buildRefusal';
+import {getUserReference} from '../common/getUserReference';
 import {authenticateCaller, parseRequest} from '../common/requests';
-import {getUserReference} from '../company/references';
 import {assertConfirmedSender} from '../mail';
 import {buildContactsQuery} from './recipients';
 import {createVcardTask, getRunInputReference, storeRun, type VcardRunInput} from './runDocuments';
@@ -16,7 +16,7 @@ import {createVcardTask, getRunInputReference, storeRun, type VcardRunInput} fro
 export const sendVcards = onCall(async (request): Promise<void> => {
   const sender = await authenticateCaller(request);
   const {runId, excludedContactIds} = parseRequest(sendVcardsRequestSchema, request);
-  await assertConfirmedSender(sender.id);
+  await assertConfirmedSender(sender);
 
   const input: VcardRunInput = {ownerId: sender.id, runId, sender, excludedContactIds};
   const missingFields = getMissingProfileFields(sender);
