@@ -5,7 +5,6 @@ import {backdateSignIn, connectClient} from '../support/accountSessions';
 import {createTestCompany} from '../support/company';
 import {
   callAuthEmulator,
-  createTestAccount,
   readServerDocument,
   readServerDocuments,
   writeServerDocument,
