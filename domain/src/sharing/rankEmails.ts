@@ -37,19 +37,22 @@ export function rankEmails(
   contact: Pick<ContactDraft, 'org' | 'emails'>,
   scores: EmailScoresByAddress,
 ): RankedEmail[] {
-  return contact.emails
-    .map((email, index) => {
-      const address = normalizeEmailAddress(email.address);
-      const record = scores.get(address) ?? {sendCount: 0, bounced: false};
-      const isValid = isValidEmailAddress(address);
-      const score = isValid ? calculateScore(address, Boolean(contact.org?.trim()), record) : 0;
-      return {index, email: {...email, score, bounced: record.bounced, isValid}};
-    })
-    .sort(
-      (first, second) =>
-        Number(isUsable(second.email)) - Number(isUsable(first.email)) ||
-        second.email.score - first.email.score ||
-        first.index - second.index,
-    )
-    .map(({email}, rank) => ({...email, isBest: rank === 0 && isUsable(email)}));
+  const isBusiness = Boolean(contact.org?.trim());
+  const emails = contact.emails.map(({label, address}): RankedEmail => {
+    const normalizedAddress = normalizeEmailAddress(address);
+    const record = scores.get(normalizedAddress) ?? {sendCount: 0, bounced: false};
+    const isValid = isValidEmailAddress(normalizedAddress);
+    const score = isValid ? calculateScore(normalizedAddress, isBusiness, record) : 0;
+    return {label, address, score, bounced: record.bounced, isValid, isBest: false};
+  });
+  const rankedEmails = [...emails].sort(
+    (first, second) =>
+      Number(isUsable(second)) - Number(isUsable(first)) ||
+      second.score - first.score ||
+      emails.indexOf(first) - emails.indexOf(second),
+  );
+  if (rankedEmails.length > 0) {
+    rankedEmails[0].isBest = isUsable(rankedEmails[0]);
+  }
+  return rankedEmails;
 }
