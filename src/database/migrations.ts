@@ -1,6 +1,7 @@
 import type {SqliteConnection} from '../platform';
 import {COMPANY_SCHEMA} from './schema/company';
 import {CONTACTS_SCHEMA} from './schema/contacts';
+import {DERIVED_COLUMNS_SCHEMA} from './schema/derivedColumns';
 import {DEVICE_STATE_SCHEMA} from './schema/deviceState';
 import {DUPLICATES_SCHEMA} from './schema/duplicates';
 import {HISTORY_SCHEMA} from './schema/history';
@@ -25,6 +26,7 @@ const MIGRATIONS: string[][] = [
     ...SHARING_SCHEMA,
     ...DUPLICATES_SCHEMA,
     ...COMPANY_SCHEMA,
+    ...DERIVED_COLUMNS_SCHEMA,
   ],
 ];
 

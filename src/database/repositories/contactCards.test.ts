@@ -110,7 +110,7 @@ describe('readContactCardPage', () => {
     },
   );
 
-  it.each([1, 120])('takes three queries with %d contacts', async contactCount => {
+  it.each([1, 120])('takes two queries with %d contacts', async contactCount => {
     const context = await createTestContext();
     await insertContacts(context, contactCount, index => ({
       emails: [buildTestEmail(`user${index}@example.com`)],
@@ -119,7 +119,7 @@ describe('readContactCardPage', () => {
 
     await readContactCardPage(source, buildFilter(context), null);
 
-    expect(source.query).toHaveBeenCalledTimes(3);
+    expect(source.query).toHaveBeenCalledTimes(2);
   });
 
   it.each([undefined, 'recent', 'custom-list'])(

@@ -9,8 +9,7 @@ import {
 import type {SqlValue} from '../../platform';
 import type {Transaction} from '../database';
 import {IN_LIST} from '../documents';
-import {UPDATE_CONTACT_ACTIVITY} from '../schema/history';
-import {BOUNCED_EMAIL_COUNT} from '../schema/sharing';
+import {DERIVED_COLUMNS} from '../schema/derivedColumns';
 import {insertContactTrigrams} from './contactTrigrams';
 
 function buildIndexRow(contact: Contact): SqlValue[] {
@@ -19,14 +18,13 @@ function buildIndexRow(contact: Contact): SqlValue[] {
     contact.phones.some(phone => !phone.e164) || validEmailCount < contact.emails.length;
   return [
     contact.id,
-    contact.ownerId,
+    contact.createdAt,
     foldText(getDisplayName(contact)),
     buildContactSearchText(contact),
     contact.industry ? foldText(contact.industry) : null,
     Number(contact.sharedWithCompany),
     Number(hasInvalidDetail),
     Number(!contact.isOptedOut && validEmailCount > 0),
-    contact.createdAt,
   ];
 }
 
@@ -53,25 +51,6 @@ export async function storeContactIndexRows(
 
   const visibleContacts = contacts.filter(contact => !contact.mergedIntoId);
   const visibleIds = visibleContacts.map(contact => contact.id);
-  const visibleIdsJson = JSON.stringify(visibleIds);
-  await transaction.write(
-    'contactIndex',
-    `INSERT INTO contactIndex (contactId, ownerId, sortKey, searchText, industryKey, isShared,
-       hasInvalidDetail, isEmailable, createdAt, lastActivityAt, rowId)
-     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5,
-       value ->> 6, value ->> 7, value ->> 8, value ->> 8,
-       (SELECT rowId FROM contacts WHERE id = value ->> 0)
-     FROM json_each(?)`,
-    [JSON.stringify(visibleContacts.map(buildIndexRow))],
-  );
-  await transaction.write(
-    'contactIndex',
-    `${UPDATE_CONTACT_ACTIVITY}
-     WHERE contactId IN (SELECT contactId FROM history WHERE contactId ${IN_LIST})`,
-    [visibleIdsJson],
-  );
-  await insertContactTrigrams(transaction, visibleIds);
-
   const keyRows = visibleContacts.flatMap(contact =>
     getDuplicateKeys(contact).map(key => [key, contact.id]),
   );
@@ -82,13 +61,19 @@ export async function storeContactIndexRows(
   );
   await transaction.write(
     'contactIndex',
-    `UPDATE contactIndex SET bouncedEmailCount = ${BOUNCED_EMAIL_COUNT}
-     WHERE contactId ${IN_LIST} AND ${BOUNCED_EMAIL_COUNT} > 0`,
-    [visibleIdsJson],
+    `INSERT INTO contactIndex (rowId, contactId, createdAt, ownerId, sortKey, searchText, industryKey,
+       isShared, hasInvalidDetail, isEmailable, ${Object.keys(DERIVED_COLUMNS).join()})
+     SELECT *, ${Object.values(DERIVED_COLUMNS).join()} FROM (
+       SELECT contacts.rowId, contacts.id AS contactId, value ->> 1 AS createdAt, ownerId,
+         value ->> 2, value ->> 3, value ->> 4, value ->> 5, value ->> 6, value ->> 7
+       FROM json_each(?) CROSS JOIN contacts ON contacts.id = value ->> 0
+     ) AS contactIndex`,
+    [JSON.stringify(visibleContacts.map(buildIndexRow))],
   );
+  await insertContactTrigrams(transaction, visibleIds);
   await transaction.write(
     'duplicateCheckQueue',
     'INSERT OR IGNORE INTO duplicateCheckQueue (contactId) SELECT value FROM json_each(?)',
-    [visibleIdsJson],
+    [JSON.stringify(visibleIds)],
   );
 }

@@ -145,6 +145,42 @@ it('lists invalid numbers, invalid addresses and bounces as Needs fixing', async
   expect(await listNames('needsFixing')).toEqual(['Ana', 'Ben', 'Cy']);
 });
 
+describe('a contact with a bounced address', () => {
+  function storeScore(bounced: boolean) {
+    const score = {id: 'score', ownerId: context.userId, address: 'cy@old.example', sendCount: 0};
+    return context.database.runTransaction(transaction =>
+      storeDocumentRows(transaction, 'emailScores', [{...score, bounced}]),
+    );
+  }
+
+  async function insertBouncedContact() {
+    await storeScore(true);
+    return insertOldContact('Cy', {emails: [buildTestEmail('cy@old.example')]});
+  }
+
+  it('needs fixing when it is stored after the bounce', async () => {
+    await insertBouncedContact();
+
+    expect(await listNames('needsFixing')).toEqual(['Cy']);
+  });
+
+  it('no longer needs fixing once the bounce is cleared', async () => {
+    await insertBouncedContact();
+
+    await storeScore(false);
+
+    expect(await listNames('needsFixing')).toEqual([]);
+  });
+
+  it('no longer needs fixing once the address is replaced', async () => {
+    const contact = await insertBouncedContact();
+
+    await updateContact(context, contact.id, {emails: [buildTestEmail('cy@new.example')]});
+
+    expect(await listNames('needsFixing')).toEqual([]);
+  });
+});
+
 it('keeps a custom list in name order after a member is renamed', async () => {
   const members = [await insertOldContact('Ana'), await insertOldContact('Ben')];
   await insertOldContact('Cy');

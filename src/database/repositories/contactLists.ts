@@ -40,19 +40,6 @@ const ALL_CONTACTS: ContactListSource = {
   contactId: 'contactIndex.contactId',
 };
 
-/** Selects each contact once, by the earliest due of its rows in `state`. */
-function buildPendingSource(table: string, state: string): Partial<ContactListSource> {
-  return {
-    from: `${table} AS task CROSS JOIN contactIndex ON contactIndex.contactId = task.contactId`,
-    where: `task.state = ? AND task.id = (
-      SELECT id FROM ${table} WHERE contactId = task.contactId AND state = task.state
-      ORDER BY dueAt LIMIT 1
-    )`,
-    parameters: [state],
-    sortValue: 'task.dueAt',
-  };
-}
-
 function buildSystemListSource(
   listId: SystemListId,
   {userId, now}: ContactListScope,
@@ -66,14 +53,12 @@ function buildSystemListSource(
         sortValue: '-contactIndex.lastActivityAt',
       };
     case 'pendingActions':
-      return buildPendingSource('actions', 'open');
+      return {where: 'actionDueAt IS NOT NULL', sortValue: 'actionDueAt'};
     case 'pendingFollowUps':
-      return buildPendingSource('followUps', 'scheduled');
+      return {where: 'followUpDueAt IS NOT NULL', sortValue: 'followUpDueAt'};
     case 'goingCold':
       return {
-        where: `contactIndex.lastContactedAt < ?
-          AND NOT EXISTS (SELECT 1 FROM followUps WHERE contactId = contactIndex.contactId AND state = 'scheduled')
-          AND NOT EXISTS (SELECT 1 FROM actions WHERE contactId = contactIndex.contactId AND state = 'open')`,
+        where: 'lastContactedAt < ? AND actionDueAt IS NULL AND followUpDueAt IS NULL',
         parameters: [periodStart],
         sortValue: 'contactIndex.lastContactedAt',
       };

@@ -16,8 +16,7 @@ export const CONTACTS_SCHEMA: string[] = [
   'CREATE INDEX contactsByCompany ON contacts (ownerId, companyId) WHERE companyId IS NOT NULL',
   'CREATE INDEX contactsBySurvivor ON contacts (mergedIntoId) WHERE mergedIntoId IS NOT NULL',
   // One row for each contact that is not absorbed, including other members' contacts.
-  // Triggers on `history` maintain `lastActivityAt` and `lastContactedAt`, and triggers on
-  // `emailScores` maintain `bouncedEmailCount`. `rowId` is that of the row in `contacts`.
+  // `rowId` is that of the row in `contacts`. derivedColumns.ts defines the last five columns.
   `CREATE TABLE contactIndex (
     rowId INTEGER PRIMARY KEY,
     contactId TEXT NOT NULL UNIQUE,
@@ -27,19 +26,24 @@ export const CONTACTS_SCHEMA: string[] = [
     industryKey TEXT,
     isShared INTEGER NOT NULL,
     hasInvalidDetail INTEGER NOT NULL,
-    bouncedEmailCount INTEGER NOT NULL DEFAULT 0,
     isEmailable INTEGER NOT NULL,
     createdAt INTEGER NOT NULL,
     lastActivityAt INTEGER NOT NULL,
-    lastContactedAt INTEGER
+    lastContactedAt INTEGER,
+    actionDueAt INTEGER,
+    followUpDueAt INTEGER,
+    bouncedEmailCount INTEGER NOT NULL
   )`,
   'CREATE INDEX contactIndexByName ON contactIndex (sortKey, contactId, searchText)',
   'CREATE INDEX contactIndexByActivity ON contactIndex (-lastActivityAt, contactId)',
-  'CREATE INDEX contactIndexByLastContact ON contactIndex (lastContactedAt, contactId) WHERE lastContactedAt IS NOT NULL',
+  `CREATE INDEX contactIndexByLastContact ON contactIndex (lastContactedAt, contactId)
+   WHERE lastContactedAt IS NOT NULL AND actionDueAt IS NULL AND followUpDueAt IS NULL`,
+  'CREATE INDEX contactIndexByAction ON contactIndex (actionDueAt, contactId) WHERE actionDueAt IS NOT NULL',
+  'CREATE INDEX contactIndexByFollowUp ON contactIndex (followUpDueAt, contactId) WHERE followUpDueAt IS NOT NULL',
   'CREATE INDEX contactIndexByIndustry ON contactIndex (industryKey, -lastActivityAt, contactId) WHERE industryKey IS NOT NULL',
-  'CREATE INDEX uncontactedContactIndex ON contactIndex (sortKey, contactId) WHERE lastContactedAt IS NULL',
+  'CREATE INDEX uncontactedContactIndex ON contactIndex (ownerId, sortKey, contactId) WHERE lastContactedAt IS NULL',
   'CREATE INDEX sharedContactIndex ON contactIndex (sortKey, contactId) WHERE isShared',
-  'CREATE INDEX invalidContactIndex ON contactIndex (sortKey, contactId) WHERE hasInvalidDetail OR bouncedEmailCount > 0',
+  'CREATE INDEX invalidContactIndex ON contactIndex (ownerId, sortKey, contactId) WHERE hasInvalidDetail OR bouncedEmailCount > 0',
   // Bit n of `rowMask` is set when row n of `block` in `contactIndex` has a trigram with the hash
   // `trigram`. `block` leads the key, so that an import appends pages instead of rewriting them all.
   `CREATE TABLE contactTrigrams (

@@ -5,22 +5,6 @@ function buildCountChange(row: 'NEW' | 'OLD'): string {
     ON CONFLICT DO UPDATE SET shareCount = shareCount + excluded.shareCount;`;
 }
 
-// The duplicate key of a valid address is "email:", the address, a tab and the contact's name.
-export const BOUNCED_EMAIL_COUNT = `(
-  SELECT count(*) FROM contactKeys
-  CROSS JOIN emailScores ON address = substr(key, 7, instr(key, char(9)) - 7)
-  WHERE contactKeys.contactId = contactIndex.contactId AND key GLOB 'email:*' AND bounced
-)`;
-
-function buildBounceUpdate(row: 'NEW' | 'OLD'): string {
-  return `
-    UPDATE contactIndex SET bouncedEmailCount = ${BOUNCED_EMAIL_COUNT}
-    WHERE ${row}.bounced AND contactId IN (
-      SELECT contactId FROM contactKeys
-      WHERE key BETWEEN 'email:' || ${row}.address || char(9) AND 'email:' || ${row}.address || char(10)
-    );`;
-}
-
 export const SHARING_SCHEMA: string[] = [
   `CREATE TABLE shares (
     id TEXT PRIMARY KEY,
@@ -57,10 +41,4 @@ export const SHARING_SCHEMA: string[] = [
     document TEXT NOT NULL
   )`,
   'CREATE INDEX emailScoresByAddress ON emailScores (address)',
-  'CREATE INDEX bouncedEmailScores ON emailScores (address) WHERE bounced',
-  `CREATE TRIGGER addBounce AFTER INSERT ON emailScores BEGIN ${buildBounceUpdate('NEW')} END`,
-  `CREATE TRIGGER removeBounce AFTER DELETE ON emailScores BEGIN ${buildBounceUpdate('OLD')} END`,
-  `CREATE TRIGGER updateBounce AFTER UPDATE ON emailScores BEGIN
-    ${buildBounceUpdate('OLD')} ${buildBounceUpdate('NEW')}
-  END`,
 ];
