@@ -90,16 +90,20 @@ describe('sign-up', () => {
 });
 
 describe('password sign-in', () => {
-  it('shows a lost connection and a wrong password inline, then opens the Dashboard', async () => {
+  it('says that there is no connection', async () => {
     const {email, password} = await createTestAccount();
-    const {adapters} = await renderSignedOutApp({
+    await renderSignedOutApp({
       configureAdapters: ({network}) => network.setOnline(false),
     });
 
     await submitCredentials(email, password);
     expect(await screen.findByText(/^No connection/)).toBeOnTheScreen();
+  });
 
-    adapters.network.setOnline(true);
+  it('accepts only the right password', async () => {
+    const {email, password} = await createTestAccount();
+    await renderSignedOutApp();
+
     await submitCredentials(email, 'a wrong password');
     expect(await screen.findByText('That email address or password is wrong.')).toBeOnTheScreen();
 

@@ -114,7 +114,7 @@ it("shows a co-worker's contact read-only in the Company list, with its owner", 
   expect(screen.queryByLabelText('First name')).toBeNull();
 });
 
-it('creates a company, then copies, shares and replaces its codes', async () => {
+it('creates a company whose codes can be passed on', async () => {
   const {account, adapters} = await renderApp();
   await openMenuEntry('Company');
   await pressControl('radio', 'Create a company');
@@ -131,6 +131,13 @@ it('creates a company, then copies, shares and replaces its codes', async () => 
   expect(adapters.shareSheet.getSharedContent()[0].message).toBe(
     `Join Fernway on Pitchfolio as a partner. Open the menu, choose Company and enter this code: ${formatInviteCode(codes.partner)}`,
   );
+});
+
+it('replaces one invite code and keeps the other', async () => {
+  const codes = company.inviteCodes;
+  await renderApp({account: await company.addMember('admin')});
+  await openMenuEntry('Company');
+  await screen.findByText(formatInviteCode(codes.partner));
 
   await pressButton('Replace partner code');
   await pressButton('Replace');
@@ -140,7 +147,7 @@ it('creates a company, then copies, shares and replaces its codes', async () => 
   expect(screen.getByText(formatInviteCode(codes.employee))).toBeOnTheScreen();
 });
 
-it('explains a wrong code, joins with the right one, and leaves', async () => {
+it('joins only with the right code, in its role', async () => {
   await company.addMember('admin', 'Dana Whitfield');
   await renderApp();
   await openMenuEntry('Company');
@@ -154,6 +161,12 @@ it('explains a wrong code, joins with the right one, and leaves', async () => {
   expect(await screen.findByLabelText('Alex Moreno (you), Partner')).toBeOnTheScreen();
   expect(screen.queryByText('Invite codes')).toBeNull();
   expect(screen.queryByRole('button', {name: 'Dana Whitfield, Admin'})).toBeNull();
+});
+
+it('lets a member leave', async () => {
+  await company.addMember('admin', 'Dana Whitfield');
+  await renderApp({account: await company.addMember('partner')});
+  await openMenuEntry('Company');
 
   await pressButton('Leave company');
   await pressButton('Leave');

@@ -189,14 +189,21 @@ it('adds an item to an empty playbook without leaving the share', async () => {
   expect(await screen.findByDisplayValue('Hello Ana')).toBeOnTheScreen();
 });
 
-it('opens a text in Messages, then suggests the next item and the same channel', async () => {
+it('does not offer an invalid number', async () => {
+  await renderComposer();
+  await pressButton(/^Short demo/);
+  await pressControl('radio', 'Text message');
+
+  await pressButton('To: (415) 555-0132');
+
+  expect(await screen.findByRole('radio', {name: /^555-01/})).toBeDisabled();
+});
+
+it('opens the whole text in Messages', async () => {
   const {adapters} = await renderComposer();
   await pressButton(/^Short demo/);
   await pressControl('radio', 'Text message');
   await screen.findByText('52 characters · 1 text');
-  await pressButton('To: (415) 555-0132');
-  expect(await screen.findByRole('radio', {name: /^555-01/})).toBeDisabled();
-  await pressButton('Close');
 
   await pressButton('Open in Messages');
 
@@ -204,7 +211,17 @@ it('opens a text in Messages, then suggests the next item and the same channel',
   expect(adapters.handOff.getHandOffs()).toEqual([
     {type: 'sms', e164: '+14155550132', text: DEMO_TEXT},
   ]);
+});
+
+it('continues from the last share with the contact', async () => {
+  await renderComposer();
+  await pressButton(/^Short demo/);
+  await pressControl('radio', 'Text message');
+  await pressButton('Open in Messages');
+  await screen.findByText('Opened in Messages');
+
   await openComposer();
+
   expect(await screen.findByRole('button', {name: /^Slides/})).toHaveTextContent(/Next/);
   await pressButton(/Demo video · Sent \d/);
   expect(await screen.findByText(/^You sent Ana this item on/)).toBeOnTheScreen();
