@@ -22,6 +22,15 @@ it('shows Offline with the count of waiting changes, also after a restart', asyn
   expect(await screen.findByText('Offline · 1 waiting')).toBeOnTheScreen();
 });
 
+it('shows Offline on a screen above the tabs', async () => {
+  await addContactOffline();
+
+  await pressButton('Add');
+
+  await screen.findByLabelText('First name');
+  expect(screen.getByText('Offline · 1 waiting')).toBeOnTheScreen();
+});
+
 it('shows Synced once the waiting changes are uploaded', async () => {
   const app = await addContactOffline();
   await openTab('Dashboard');

@@ -1,10 +1,9 @@
-import {DrawerActions, useNavigation, useRoute} from '@react-navigation/native';
+import {DrawerActions, useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {Keyboard} from 'react-native';
 import {navigationStrings} from '../constants/strings/navigation';
 import {useUnreadReminderCount} from '../hooks/reminders/useUnreadReminderCount';
 import type {IconAction} from './IconButton';
-import {SyncAlertStrip} from './SyncAlertStrip';
 import {TopBar} from './TopBar';
 
 interface TabTopBarProps {
@@ -17,8 +16,6 @@ interface TabTopBarProps {
 export function TabTopBar({title, actions = []}: TabTopBarProps): ReactElement {
   const navigation = useNavigation();
   const unreadCount = useUnreadReminderCount();
-  // The Dashboard shows the sync status in its own strip.
-  const isDashboard = useRoute().name === 'Dashboard';
   const menuAction: IconAction = {
     icon: 'menu',
     label: navigationStrings.openMenu,
@@ -34,13 +31,6 @@ export function TabTopBar({title, actions = []}: TabTopBarProps): ReactElement {
     onPress: () => navigation.navigate('Notifications'),
   };
   return (
-    <>
-      <TopBar
-        title={title}
-        leadingAction={menuAction}
-        actions={[...actions, notificationsAction]}
-      />
-      {!isDashboard && <SyncAlertStrip />}
-    </>
+    <TopBar title={title} leadingAction={menuAction} actions={[...actions, notificationsAction]} />
   );
 }

@@ -1,11 +1,13 @@
-import {NavigationContext} from '@react-navigation/native';
+import {NavigationContext, NavigationRouteContext} from '@react-navigation/native';
 import {useContext, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {commonStrings} from '../constants/strings/common';
 import {sizes, spacing} from '../constants/theme';
+import {AccountContext} from '../hooks/useServiceContext';
 import {createThemedStyles} from '../hooks/useTheme';
 import {IconButton, type IconAction} from './IconButton';
+import {SyncAlertStrip} from './SyncAlertStrip';
 import {Text} from './Text';
 
 interface TopBarProps {
@@ -19,6 +21,9 @@ export function TopBar({title, leadingAction, actions = []}: TopBarProps): React
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const navigation = useContext(NavigationContext);
+  const isAccountOpen = useContext(AccountContext) !== null;
+  // The Dashboard shows the sync status in its own strip.
+  const isDashboard = useContext(NavigationRouteContext)?.name === 'Dashboard';
   const backAction: IconAction = {
     icon: 'chevron-left',
     label: commonStrings.back,
@@ -43,6 +48,7 @@ export function TopBar({title, leadingAction, actions = []}: TopBarProps): React
           <IconButton key={action.icon} color="onTopBar" {...action} />
         ))}
       </View>
+      {isAccountOpen && !isDashboard && <SyncAlertStrip />}
     </View>
   );
 }

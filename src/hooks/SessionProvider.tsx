@@ -1,6 +1,7 @@
-import {type Query, QueryClient, QueryClientProvider} from '@tanstack/react-query';
+import {type Query, QueryCache, QueryClient, QueryClientProvider} from '@tanstack/react-query';
 import {type ReactElement, type ReactNode, useEffect, useMemo} from 'react';
 import type {Database} from '../database/database';
+import {reportError} from '../services/reportError';
 import type {Unsubscribe} from '../utils/emitter';
 import {createSerialRunner} from '../utils/serialRunner';
 import {AccountContext} from './useServiceContext';
@@ -10,6 +11,9 @@ function createQueryClient(): QueryClient {
   // Queries read SQLite, so they need no network and stay fresh until a commit invalidates them.
   // Without gcTime 0, an editor could open on a cached result that predates the last edit.
   return new QueryClient({
+    queryCache: new QueryCache({
+      onError: (error, query) => reportError(`Query ${query.queryKey[0]}`, error),
+    }),
     defaultOptions: {
       queries: {networkMode: 'always', staleTime: Infinity, gcTime: 0, retry: false},
       mutations: {networkMode: 'always', gcTime: 0},
