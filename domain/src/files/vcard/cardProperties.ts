@@ -29,6 +29,9 @@ const CARD_END_PATTERN = /^END:VCARD[ \t]*$/im;
 const QUOTED_PRINTABLE_PROPERTY_PATTERN = /^[^:\n]*QUOTED-PRINTABLE[^:\n]*:(?:[^\n]*=[ \t]*\n)+/gim;
 const COMPONENT_PATTERN = /((?:\\;|\\\\|[^;])*);/g;
 
+// vcf takes quadratic time on a run of white space.
+const LONG_SPACE_RUN_PATTERN = /[^\S\n]{100,}/g;
+
 const UTF8_CHARSET_PATTERN = /^(?:utf-?8|us-ascii)$/i;
 
 // The characters from 0xA0 are the same in both charsets and in Unicode.
@@ -102,6 +105,7 @@ export function parseCardProperties(cardText: string): PropertyReader {
     .slice(0, endIndex)
     .replace(QUOTED_PRINTABLE_PROPERTY_PATTERN, softLines => softLines.replace(/[=][ \t]*\n/g, ''))
     .replace(/\n[ \t]/g, '')
+    .replace(LONG_SPACE_RUN_PATTERN, ' ')
     .split('\n');
   // vcf requires CRLF and a supported version, which some exporters leave out.
   const card = new VCard().parse(

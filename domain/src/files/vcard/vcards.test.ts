@@ -176,3 +176,9 @@ describe('files', () => {
     expect(() => parseVcards(buildCard(['FN:M\ufffdller']), 'US')).toThrow("isn't saved as UTF-8");
   });
 });
+
+it('reduces a run of 100,000 spaces to one', () => {
+  const card = `BEGIN:VCARD\nFN:Ana Reed\nNOTE:Call${' '.repeat(100_000)}Monday\nEND:VCARD`;
+
+  expect(parseVcards(card, 'US').contacts[0].note).toBe('Call Monday');
+});
