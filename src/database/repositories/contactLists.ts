@@ -1,5 +1,5 @@
 import {ACTIVITY_PERIOD_DAYS, isSystemListId, type SystemListId} from '@pitchfolio/domain';
-import {subDays} from 'date-fns';
+import {subDays} from 'date-fns/subDays';
 import type {SqlValue} from '../../platform';
 import type {Database} from '../database';
 import {selectCount} from '../documents';

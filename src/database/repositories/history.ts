@@ -10,7 +10,6 @@ import type {SqlValue} from '../../platform';
 import type {Queryable} from '../database';
 import {IN_LIST, selectDocuments} from '../documents';
 import {buildPage, type Page, PAGE_SIZE} from '../pages';
-import {findSearchCandidates} from './contactTrigrams';
 
 /** The tables on which a HistoryEntry depends. */
 export const HISTORY_ENTRY_TABLES = ['history', 'contacts', 'shares', 'notes'];
@@ -43,24 +42,14 @@ interface Condition {
   parameters: SqlValue[];
 }
 
-async function buildSearchCondition(source: Queryable, term: string): Promise<Condition> {
-  const candidatesJson = await findSearchCandidates(source, [term]);
-  // The few contacts that match a rare term are found once, instead of once for each item.
-  const contactCondition = candidatesJson
-    ? `history.contactId IN (SELECT contactId FROM contactIndex WHERE instr(searchText, ?) AND rowId ${IN_LIST})`
-    : 'EXISTS (SELECT 1 FROM contactIndex WHERE instr(searchText, ?) AND contactId = history.contactId)';
-  return {
-    sql: `(instr(history.searchText, ?) OR ${contactCondition}
-      OR history.refId IN (SELECT id FROM notes WHERE instr(searchText, ?)))`,
-    parameters: [term, term, ...(candidatesJson ? [candidatesJson] : []), term],
-  };
-}
+// The subqueries are uncorrelated, so a search without a match runs each once, not once an item.
+const SEARCH_CONDITION = `(
+  instr(history.searchText, ?)
+  OR history.contactId IN (SELECT contactId FROM contactIndex WHERE instr(searchText, ?))
+  OR history.refId IN (SELECT id FROM notes WHERE instr(searchText, ?))
+)`;
 
-async function buildConditions(
-  source: Queryable,
-  filter: HistoryFilter,
-  cursor: HistoryCursor | null,
-): Promise<Condition[]> {
+function buildConditions(filter: HistoryFilter, cursor: HistoryCursor | null): Condition[] {
   const conditions: Condition[] = [{sql: 'true', parameters: []}];
   if (filter.contactId) {
     conditions.push({sql: 'history.contactId = ?', parameters: [filter.contactId]});
@@ -76,7 +65,7 @@ async function buildConditions(
     conditions.push({sql: '(history.at, history.id) < (?, ?)', parameters: [cursor.at, cursor.id]});
   }
   for (const term of getSearchTerms(filter.searchQuery ?? '')) {
-    conditions.push(await buildSearchCondition(source, term));
+    conditions.push({sql: SEARCH_CONDITION, parameters: [term, term, term]});
   }
   return conditions;
 }
@@ -99,7 +88,7 @@ export async function listHistoryEntries(
   limit: number,
   cursor: HistoryCursor | null = null,
 ): Promise<HistoryEntry[]> {
-  const conditions = await buildConditions(source, filter, cursor);
+  const conditions = buildConditions(filter, cursor);
   const rows = await source.query<HistoryRow>(
     `SELECT history.document AS itemJson, contacts.document AS contactJson,
        shares.document AS shareJson

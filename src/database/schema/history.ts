@@ -8,7 +8,7 @@ export const HISTORY_SCHEMA: string[] = [
     searchText TEXT NOT NULL,
     document TEXT NOT NULL
   )`,
-  // Covers a search, which then reads only the rows that match.
+  // Holds the columns that a search tests, so that it reads only the rows that match.
   'CREATE INDEX historyByTime ON history (at, id, contactId, refId, searchText)',
   'CREATE INDEX historyByContact ON history (contactId, at, id, type)',
   'CREATE INDEX historyByType ON history (type, at, id)',

@@ -1,5 +1,5 @@
 import {COLLECTION_NAMES} from '@pitchfolio/domain';
-import {format} from 'date-fns';
+import {format} from 'date-fns/format';
 import {countOwnDocuments, readOwnDocumentPage} from '../../database/repositories/exports';
 import {yieldWhenDue} from '../../utils/timeSlices';
 import type {ServiceContext} from '../context';
