@@ -12,6 +12,7 @@ import {buildContactListSource, type ContactListScope} from './contactLists';
 import {findSurvivingContact} from './contacts';
 import {findSearchCandidates} from './contactTrigrams';
 import {getEmailScores} from './emailScores';
+import {buildSubstringPattern} from './searchTexts';
 
 export interface ContactCardData {
   contact: Contact;
@@ -44,8 +45,8 @@ async function readCardSourcePage(
     contactId,
   } = buildContactListSource(filter);
   const terms = getContactSearchTerms(filter.searchQuery ?? '');
-  const conditions = [`(${where})`, ...terms.map(() => 'instr(contactIndex.searchText, ?)')];
-  const parameters = [...listParameters, ...terms];
+  const conditions = [`(${where})`, ...terms.map(() => 'contactIndex.searchText GLOB ?')];
+  const parameters = [...listParameters, ...terms.map(buildSubstringPattern)];
   const candidatesJson = await findSearchCandidates(source, terms);
   if (candidatesJson) {
     conditions.push(`contactIndex.rowId ${IN_LIST}`);

@@ -10,7 +10,7 @@ import type {SqlValue} from '../../platform';
 import type {Transaction} from '../database';
 import {IN_LIST} from '../documents';
 import {DERIVED_COLUMNS} from '../schema/derivedColumns';
-import {insertContactTrigrams} from './contactTrigrams';
+import {deleteContactTrigrams, insertContactTrigrams} from './contactTrigrams';
 
 function buildIndexRow(contact: Contact): SqlValue[] {
   const validEmailCount = contact.emails.filter(email => isValidEmailAddress(email.address)).length;
@@ -32,6 +32,7 @@ export async function deleteContactIndexRows(
   transaction: Transaction,
   contactIds: string[],
 ): Promise<void> {
+  await deleteContactTrigrams(transaction, contactIds);
   for (const table of ['contactIndex', 'contactKeys']) {
     await transaction.write(table, `DELETE FROM ${table} WHERE contactId ${IN_LIST}`, [
       JSON.stringify(contactIds),

@@ -38,7 +38,7 @@ async function listTrigrams({database}: TestContext) {
 
 it('finds what a full scan finds, after inserts, edits and deletions', async () => {
   const context = await createTestContext();
-  const unit = fc.constantFrom('a', 'b', 'É', '1', '2', ' ', '"', '\\', '%', '李', '😀', '😁');
+  const unit = fc.constantFrom(...'abÉ12 "\\*?[]^李😀😁');
   const sampleTexts = (seed: number, minLength: number, maxLength: number) =>
     fc.sample(fc.string({unit, minLength, maxLength}), {seed, numRuns: 200});
   const contacts = await insertContacts(context, sampleTexts(1, 1, 20));

@@ -1,7 +1,7 @@
 /* eslint-disable no-bitwise */
 import type {Queryable, Transaction} from '../database';
 import {IN_LIST} from '../documents';
-import {TRIGRAM_BLOCK_SIZE} from '../schema/contacts';
+import {BLOCKS_PER_SEGMENT, TRIGRAM_BLOCK_SIZE} from '../schema/contacts';
 
 // A substring index for contact search, because the phone's SQLite has no FTS5.
 
@@ -45,12 +45,17 @@ function buildBlockRows(textsByBitIndex: Record<string, string>): number[] {
   return usedTrigrams.map(trigram => masks[trigram] * HASH_COUNT + trigram);
 }
 
-/** Indexes the new `contactIndex` rows of `contactIds`. A trigger removes those of deleted rows. */
-export async function insertContactTrigrams(
-  transaction: Transaction,
+const SELECT_SERIALIZED_ROWS = `
+  SELECT blocks.key / ${BLOCKS_PER_SEGMENT} AS segment, packed.value % ${HASH_COUNT} AS trigram,
+    CAST(blocks.key AS INTEGER) AS block, packed.value / ${HASH_COUNT} AS rowMask
+  FROM json_each(?) AS blocks, json_each(blocks.value) AS packed WHERE true`;
+
+/** Returns the parameter of SELECT_SERIALIZED_ROWS, or null when none of `contactIds` is indexed. */
+async function serializeTrigramRows(
+  source: Queryable,
   contactIds: string[],
-): Promise<void> {
-  const blocks = await transaction.query<{block: number; textsJson: string}>(
+): Promise<string | null> {
+  const blocks = await source.query<{block: number; textsJson: string}>(
     `SELECT rowId / ${TRIGRAM_BLOCK_SIZE} AS block,
        json_group_object(rowId % ${TRIGRAM_BLOCK_SIZE}, searchText) AS textsJson
      FROM contactIndex WHERE contactId ${IN_LIST} GROUP BY block`,
@@ -59,13 +64,43 @@ export async function insertContactTrigrams(
   const rowsByBlock = Object.fromEntries(
     blocks.map(({block, textsJson}) => [block, buildBlockRows(JSON.parse(textsJson))]),
   );
+  return blocks.length > 0 ? JSON.stringify(rowsByBlock) : null;
+}
+
+/** Call it after inserting the `contactIndex` rows of `contactIds`. */
+export async function insertContactTrigrams(
+  transaction: Transaction,
+  contactIds: string[],
+): Promise<void> {
   await transaction.write(
     'contactTrigrams',
-    `INSERT INTO contactTrigrams (block, trigram, rowMask)
-     SELECT blocks.key, packed.value % ${HASH_COUNT}, packed.value / ${HASH_COUNT}
-     FROM json_each(?) AS blocks, json_each(blocks.value) AS packed WHERE true
+    `INSERT INTO contactTrigrams ${SELECT_SERIALIZED_ROWS}
      ON CONFLICT DO UPDATE SET rowMask = rowMask | excluded.rowMask`,
-    [JSON.stringify(rowsByBlock)],
+    [await serializeTrigramRows(transaction, contactIds)],
+  );
+}
+
+/** Call it before deleting the `contactIndex` rows of `contactIds`. */
+export async function deleteContactTrigrams(
+  transaction: Transaction,
+  contactIds: string[],
+): Promise<void> {
+  const rowsJson = await serializeTrigramRows(transaction, contactIds);
+  if (!rowsJson) {
+    return;
+  }
+  // Every row conflicts. As an UPDATE ... FROM, SQLite would scan the segment instead of seeking.
+  await transaction.write(
+    'contactTrigrams',
+    `INSERT INTO contactTrigrams ${SELECT_SERIALIZED_ROWS}
+     ON CONFLICT DO UPDATE SET rowMask = rowMask & ~excluded.rowMask`,
+    [rowsJson],
+  );
+  await transaction.write(
+    'contactTrigrams',
+    `DELETE FROM contactTrigrams WHERE rowMask = 0
+     AND (segment, trigram, block) IN (SELECT segment, trigram, block FROM (${SELECT_SERIALIZED_ROWS}))`,
+    [rowsJson],
   );
 }
 
@@ -78,15 +113,15 @@ async function selectCommonMasks(
   const commonMask = aliases.map(alias => `${alias}.rowMask`).join(' & ');
   const joins = aliases.map(
     alias => `CROSS JOIN contactTrigrams AS ${alias}
-      ON ${alias}.block = blocks.block AND ${alias}.trigram = ?`,
+      ON ${alias}.segment = segments.segment AND ${alias}.trigram = ? AND ${alias}.block = trigram0.block`,
   );
   const [row] = await source.query<{blocks: string; masks: string}>(
-    `WITH RECURSIVE blocks (block) AS (
-       SELECT 0 UNION ALL SELECT block + 1 FROM blocks
-       WHERE block < (SELECT max(rowId) / ${TRIGRAM_BLOCK_SIZE} FROM contactIndex)
+    `WITH RECURSIVE segments (segment) AS (
+       SELECT 0 UNION ALL SELECT segment + 1 FROM segments
+       WHERE segment < (SELECT max(rowId) / ${TRIGRAM_BLOCK_SIZE * BLOCKS_PER_SEGMENT} FROM contactIndex)
      )
-     SELECT json_group_array(blocks.block) AS blocks, json_group_array(${commonMask}) AS masks
-     FROM blocks ${joins.join(' ')} WHERE ${commonMask}`,
+     SELECT json_group_array(trigram0.block) AS blocks, json_group_array(${commonMask}) AS masks
+     FROM segments ${joins.join(' ')} WHERE ${commonMask}`,
     trigrams,
   );
   return {blocks: JSON.parse(row.blocks), masks: JSON.parse(row.masks)};

@@ -10,6 +10,7 @@ import type {SqlValue} from '../../platform';
 import type {Queryable} from '../database';
 import {IN_LIST, selectDocuments} from '../documents';
 import {buildPage, type Page, PAGE_SIZE} from '../pages';
+import {buildSubstringPattern} from './searchTexts';
 
 /** The tables on which a HistoryEntry depends. */
 export const HISTORY_ENTRY_TABLES = ['history', 'contacts', 'shares', 'notes'];
@@ -44,9 +45,9 @@ interface Condition {
 
 // The subqueries are uncorrelated, so a search without a match runs each once, not once an item.
 const SEARCH_CONDITION = `(
-  instr(history.searchText, ?)
-  OR history.contactId IN (SELECT contactId FROM contactIndex WHERE instr(searchText, ?))
-  OR history.refId IN (SELECT id FROM notes WHERE instr(searchText, ?))
+  history.searchText GLOB ?
+  OR history.contactId IN (SELECT contactId FROM contactIndex WHERE searchText GLOB ?)
+  OR history.refId IN (SELECT id FROM notes WHERE searchText GLOB ?)
 )`;
 
 function buildConditions(filter: HistoryFilter, cursor: HistoryCursor | null): Condition[] {
@@ -65,7 +66,8 @@ function buildConditions(filter: HistoryFilter, cursor: HistoryCursor | null): C
     conditions.push({sql: '(history.at, history.id) < (?, ?)', parameters: [cursor.at, cursor.id]});
   }
   for (const term of getSearchTerms(filter.searchQuery ?? '')) {
-    conditions.push({sql: SEARCH_CONDITION, parameters: [term, term, term]});
+    const pattern = buildSubstringPattern(term);
+    conditions.push({sql: SEARCH_CONDITION, parameters: [pattern, pattern, pattern]});
   }
   return conditions;
 }

@@ -2,6 +2,7 @@ import type {Contact} from '@pitchfolio/domain';
 import type {Queryable} from '../database';
 import {IN_LIST} from '../documents';
 import {buildPage, type Page, PAGE_SIZE} from '../pages';
+import {buildSubstringPattern} from './searchTexts';
 
 export interface VcardRecipientCounts {
   recipientCount: number;
@@ -47,10 +48,10 @@ export async function listReachableContacts(
   const rows = await source.query<{sortKey: string; contactId: string; document: string}>(
     `SELECT sortKey, contactId, (SELECT document FROM contacts WHERE id = contactId) AS document
      FROM contactIndex
-     WHERE (sortKey, contactId) > (?, ?) ${'AND instr(searchText, ?) '.repeat(searchTerms.length)}
+     WHERE (sortKey, contactId) > (?, ?) ${'AND searchText GLOB ? '.repeat(searchTerms.length)}
        AND ownerId = ? AND ${IS_REACHABLE}
      ORDER BY sortKey, contactId LIMIT ${PAGE_SIZE}`,
-    [...(cursor ?? ['', '']), ...searchTerms, ownerId],
+    [...(cursor ?? ['', '']), ...searchTerms.map(buildSubstringPattern), ownerId],
   );
   const {nextCursor} = buildPage(rows, (row): VcardRecipientCursor => [row.sortKey, row.contactId]);
   return {items: rows.map(row => JSON.parse(row.document)), nextCursor};

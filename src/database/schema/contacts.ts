@@ -1,8 +1,6 @@
 /** The bits that JavaScript's bitwise operators have besides the sign. */
 export const TRIGRAM_BLOCK_SIZE = 31;
-
-const OLD_BLOCK = `OLD.rowId / ${TRIGRAM_BLOCK_SIZE}`;
-const OLD_ROW_BIT = `(1 << (OLD.rowId % ${TRIGRAM_BLOCK_SIZE}))`;
+export const BLOCKS_PER_SEGMENT = 8;
 
 export const CONTACTS_SCHEMA: string[] = [
   `CREATE TABLE contacts (
@@ -45,18 +43,15 @@ export const CONTACTS_SCHEMA: string[] = [
   'CREATE INDEX sharedContactIndex ON contactIndex (sortKey, contactId) WHERE isShared',
   'CREATE INDEX invalidContactIndex ON contactIndex (ownerId, sortKey, contactId) WHERE hasInvalidDetail OR bouncedEmailCount > 0',
   // Bit n of `rowMask` is set when row n of `block` in `contactIndex` has a trigram with the hash
-  // `trigram`. `block` leads the key, so that an import appends pages instead of rewriting them all.
+  // `trigram`. A segment is a run of blocks. It leads the key, so that an import writes only the
+  // last pages of the table, and a search seeks once in each.
   `CREATE TABLE contactTrigrams (
-    block INTEGER NOT NULL,
+    segment INTEGER NOT NULL,
     trigram INTEGER NOT NULL,
+    block INTEGER NOT NULL,
     rowMask INTEGER NOT NULL,
-    PRIMARY KEY (block, trigram)
+    PRIMARY KEY (segment, trigram, block)
   ) WITHOUT ROWID`,
-  `CREATE TRIGGER deleteContactTrigrams AFTER DELETE ON contactIndex BEGIN
-    DELETE FROM contactTrigrams WHERE block = ${OLD_BLOCK} AND rowMask = ${OLD_ROW_BIT};
-    UPDATE contactTrigrams SET rowMask = rowMask - ${OLD_ROW_BIT}
-    WHERE block = ${OLD_BLOCK} AND rowMask & ${OLD_ROW_BIT};
-  END`,
   // The duplicate keys of each contact in `contactIndex`.
   `CREATE TABLE contactKeys (
     key TEXT NOT NULL,
