@@ -10,18 +10,18 @@ function buildTransaction(transactionId: string, entryCount: number, fields: obj
   }) as OutboxEntry[];
 }
 
-it('takes transactions of 400 writes in total', () => {
+it('combines transactions of up to 128 writes in total', () => {
   expect(
     selectBatch([
-      ...buildTransaction('a', 200),
-      ...buildTransaction('b', 200),
+      ...buildTransaction('a', 64),
+      ...buildTransaction('b', 64),
       ...buildTransaction('c', 1),
     ]),
-  ).toHaveLength(400);
+  ).toHaveLength(128);
 });
 
-it('leaves out a transaction that does not fit whole', () => {
-  expect(selectBatch([...buildTransaction('a', 250), ...buildTransaction('b', 151)])).toHaveLength(
+it('takes a larger transaction whole and alone', () => {
+  expect(selectBatch([...buildTransaction('a', 250), ...buildTransaction('b', 1)])).toHaveLength(
     250,
   );
 });

@@ -2,6 +2,9 @@ import type {OutboxEntry} from '../database/repositories/outbox';
 
 export const MAX_BATCH_WRITE_COUNT = 400;
 
+// Building a batch blocks the UI, so transactions are combined only up to this size.
+const MAX_COMBINED_WRITE_COUNT = 128;
+
 // A request can hold 10 MiB, and a character can take three bytes.
 const MAX_BATCH_PAYLOAD_LENGTH = 2_500_000;
 
@@ -22,7 +25,9 @@ export function selectBatch(entries: OutboxEntry[]): OutboxEntry[] {
   for (const [index, entry] of entries.entries()) {
     writeCount += countWrites(entry);
     payloadLength += entry.payloadLength;
-    if (writeCount > MAX_BATCH_WRITE_COUNT || payloadLength > MAX_BATCH_PAYLOAD_LENGTH) {
+    const isFirstTransaction = entry.transactionId === entries[0].transactionId;
+    const maxWriteCount = isFirstTransaction ? MAX_BATCH_WRITE_COUNT : MAX_COMBINED_WRITE_COUNT;
+    if (writeCount > maxWriteCount || payloadLength > MAX_BATCH_PAYLOAD_LENGTH) {
       const transactionStartIndex = entries.findIndex(
         other => other.transactionId === entry.transactionId,
       );
