@@ -1,4 +1,4 @@
-import {isSameDay} from 'date-fns';
+import {isSameDay} from 'date-fns/isSameDay';
 import {type ReactElement, useState} from 'react';
 import {SectionTitle} from '../../components';
 import {HistoryItemSheet} from '../../components/HistoryItemSheet';
