@@ -25,6 +25,19 @@ export const scenes: Scene[] = [
     async run(app: SceneDriver): Promise<void> {
       await app.openTab('Recents');
       await app.captureScreen('recents-empty');
+      await app.controlAdapters(async ({notifications}) => {
+        notifications.setPermission('granted');
+        await notifications.displayNotification({
+          id: 'stale',
+          contactId: 'deleted',
+          title: '',
+          body: '',
+        });
+        notifications.pressNotification('stale');
+      });
+      await app.waitForText(/no longer available/);
+      await app.captureScreen('notification-contact-unavailable');
+      await app.pressText(/no longer available/);
       await app.openTab('Lists');
       await app.captureScreen('lists-empty');
       await app.pressText('Going cold');
