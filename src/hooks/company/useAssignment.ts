@@ -1,4 +1,3 @@
-import type {List} from '@pitchfolio/domain';
 import type {UseMutationResult, UseQueryResult} from '@tanstack/react-query';
 import {useState} from 'react';
 import {assignmentStrings} from '../../constants/strings/company';
@@ -6,6 +5,7 @@ import {countListSharing, listAssigningListNames} from '../../database/repositor
 import {WRITE_CHUNK_SIZE} from '../../database/writes';
 import {setContactAssignment} from '../../services/company/setContactAssignment';
 import {setListAssignment} from '../../services/company/setListAssignment';
+import type {ListHeader} from '../lists/useLists';
 import {requestConfirmation} from '../../store/confirmations';
 import {showToast} from '../../store/toasts';
 import {useDatabaseQuery} from '../useDatabaseQuery';
@@ -37,7 +37,7 @@ export function useSetContactAssignment(
 }
 
 /** Assigns `list` after a confirmation that gives its number of contacts, or withdraws it. */
-export function useListAssignment(list: List, companyName: string): ListAssignment {
+export function useListAssignment(list: ListHeader, companyName: string): ListAssignment {
   const profile = useProfile();
   const [progress, setProgress] = useState<ListAssignment['progress']>(null);
 

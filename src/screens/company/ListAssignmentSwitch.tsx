@@ -1,4 +1,3 @@
-import type {List} from '@pitchfolio/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {ProgressBar, SwitchRow} from '../../components';
@@ -6,9 +5,10 @@ import {assignmentStrings, companyStrings} from '../../constants/strings/company
 import {spacing} from '../../constants/theme';
 import {useListAssignment} from '../../hooks/company/useAssignment';
 import {useCompany} from '../../hooks/company/useCompany';
+import type {ListHeader} from '../../hooks/lists/useLists';
 
 /** Assigns one of the user's own lists, with its contacts, to their company, or withdraws it. */
-export function ListAssignmentSwitch({list}: {list: List}): ReactElement {
+export function ListAssignmentSwitch({list}: {list: ListHeader}): ReactElement {
   const company = useCompany();
   const companyName = company?.name ?? companyStrings.unknownName;
   const {mutation, progress} = useListAssignment(list, companyName);

@@ -14,11 +14,12 @@ interface ListFilterSheetProps {
   onClose(): void;
 }
 
-export function ListFilterSheet({
-  listId,
-  onSelect,
-  ...sheetProps
-}: ListFilterSheetProps): ReactElement {
+export function ListFilterSheet(props: ListFilterSheetProps): ReactElement | null {
+  // Reading the lists counts their members, so it waits until the sheet is open.
+  return props.isVisible ? <OpenFilterSheet {...props} /> : null;
+}
+
+function OpenFilterSheet({listId, onSelect, ...sheetProps}: ListFilterSheetProps): ReactElement {
   const systemListIds = useSystemListIds();
   const customLists = useCustomLists().data ?? [];
   const options: SheetOption<string | null>[] = [

@@ -1,13 +1,15 @@
-import type {List} from '@pitchfolio/domain';
 import {type ReactElement, useState} from 'react';
 import {Button, ButtonRow} from '../../components';
 import {ContactMultiPickerSheet} from '../../components/ContactMultiPickerSheet';
 import {listStrings} from '../../constants/strings/lists';
 import {useAddListMembers, useRemoveListMembers} from '../../hooks/lists/useListMutations';
+import {type ListHeader, useListContactCount, useListMemberIds} from '../../hooks/lists/useLists';
 import {showToast} from '../../store/toasts';
 
-export function ListMemberButtons({list}: {list: List}): ReactElement {
+export function ListMemberButtons({list}: {list: ListHeader}): ReactElement {
   const [visibleSheet, setVisibleSheet] = useState<'add' | 'remove' | null>(null);
+  const memberCount = useListContactCount(list.id).data;
+  const memberIds = useListMemberIds(list.id, visibleSheet === 'add').data;
   const addition = useAddListMembers();
   const removal = useRemoveListMembers();
 
@@ -45,7 +47,7 @@ export function ListMemberButtons({list}: {list: List}): ReactElement {
           isCompact
           icon="minus"
           label={listStrings.remove}
-          isDisabled={list.memberIds.length === 0}
+          isDisabled={memberCount === 0}
           onPress={() => setVisibleSheet('remove')}
         />
         <Button
@@ -57,10 +59,10 @@ export function ListMemberButtons({list}: {list: List}): ReactElement {
         />
       </ButtonRow>
       <ContactMultiPickerSheet
-        isVisible={visibleSheet === 'add'}
+        isVisible={visibleSheet === 'add' && memberIds !== undefined}
         title={listStrings.addMembers}
         confirmLabel={listStrings.addToList}
-        excludedIds={list.memberIds}
+        excludedIds={memberIds}
         onConfirm={addMembers}
         onClose={closeSheet}
       />

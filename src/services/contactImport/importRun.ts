@@ -47,7 +47,7 @@ export interface ImportRun extends ImportOptions {
 }
 
 /** With a note and its history item for every draft, a chunk is still under 200 synced writes. */
-const IMPORT_CHUNK_SIZE = 64;
+export const IMPORT_CHUNK_SIZE = 64;
 
 /** Before the first download ends, an import cannot tell which contacts already exist. */
 export function assertAccountRestored(context: ServiceContext): void {
