@@ -3,6 +3,7 @@ import {yieldToEventLoop} from '../utils/chunks';
 import {createEmitter, type Unsubscribe} from '../utils/emitter';
 import {createId} from '../utils/ids';
 import {applyMigrations} from './migrations';
+import {INITIAL_PRAGMAS, TRUNCATE_LOG_PRAGMA} from './pragmas';
 
 export interface Queryable {
   query<Row>(sql: string, parameters?: SqlValue[]): Promise<Row[]>;
@@ -46,17 +47,6 @@ declare const performance: {now(): number};
 
 const MAX_IDLE_WAIT_MS = 250;
 
-export const PRAGMAS = [
-  'PRAGMA journal_mode = WAL',
-  // A commit lost to a power cut would make the outbox reuse an uploaded sequence number.
-  'PRAGMA synchronous = FULL',
-  'PRAGMA secure_delete = ON',
-  'PRAGMA temp_store = MEMORY',
-  // 16 MB each. With the defaults, an import rereads index pages and checkpoints every other commit.
-  'PRAGMA cache_size = -16000',
-  'PRAGMA wal_autocheckpoint = 4000',
-];
-
 async function runAtomically<Result>(
   connection: SqliteConnection,
   work: () => Promise<Result>,
@@ -77,7 +67,7 @@ async function runAtomically<Result>(
 export async function openDatabase(sqlite: SqliteAdapter, fileName: string): Promise<Database> {
   const connection = await sqlite.openDatabase(fileName);
   try {
-    for (const pragma of PRAGMAS) {
+    for (const pragma of INITIAL_PRAGMAS) {
       await connection.execute(pragma);
     }
     await runAtomically(connection, () => applyMigrations(connection));
@@ -133,7 +123,7 @@ export async function openDatabase(sqlite: SqliteAdapter, fileName: string): Pro
       commits.emit(changedTables);
     }
     if (isErasureRequested) {
-      await connection.execute('PRAGMA wal_checkpoint(TRUNCATE)');
+      await connection.execute(TRUNCATE_LOG_PRAGMA);
     }
     return result;
   }

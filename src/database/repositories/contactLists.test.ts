@@ -195,3 +195,16 @@ it('keeps a custom list in name order after a member is renamed', async () => {
 
   expect(await listNames(list.id)).toEqual(['Ben', 'Zoe']);
 });
+
+it('counts a list after the queries that are requested with the count', async () => {
+  await insertOldContact('Ana');
+  const scope = {userId: context.userId, now: context.adapters.clock.getTime()};
+  const completions: string[] = [];
+
+  await Promise.all([
+    countListContacts(context.database, scope).then(() => completions.push('count')),
+    listNames('neverContacted').then(() => completions.push('page')),
+  ]);
+
+  expect(completions).toEqual(['page', 'count']);
+});

@@ -11,7 +11,7 @@ import {mapInTimeSlices} from '../../utils/timeSlices';
 import type {ServiceContext} from '../context';
 import {buildNoteDocuments} from '../notes/createNote';
 import {
-  importInChunks,
+  importNewContacts,
   type ImportOptions,
   type ImportResult,
   type ImportRun,
@@ -103,13 +103,19 @@ export async function importContactDrafts(
   }
 
   const {result} = await runImport(context, drafts.length, options, run =>
-    importInChunks(run, drafts, async chunk => {
-      const rows = await mapInTimeSlices(chunk, buildRow);
-      await context.database.runTransaction(async transaction => {
-        const contactsByFingerprint = await storeRows(context, transaction, run, rows);
-        await storeNotes(context, transaction, rows, contactsByFingerprint);
-      });
-    }),
+    importNewContacts(
+      context,
+      run,
+      drafts,
+      draft => draft,
+      async chunk => {
+        const rows = await mapInTimeSlices(chunk, buildRow);
+        await context.database.runTransaction(async transaction => {
+          const contactsByFingerprint = await storeRows(context, transaction, run, rows);
+          await storeNotes(context, transaction, rows, contactsByFingerprint);
+        });
+      },
+    ),
   );
   return result;
 }

@@ -1,5 +1,6 @@
 import {type Contact, type ContactDraft, InputError, type Merge} from '@pitchfolio/domain';
 import {importStrings} from '../../constants/strings/deviceImport';
+import {runBulkWrites} from '../../database/bulkWrites';
 import type {Transaction} from '../../database/database';
 import {insertDocuments} from '../../database/writes';
 import {splitIntoChunks} from '../../utils/chunks';
@@ -14,6 +15,7 @@ import {
 } from '../duplicates/mergeDuplicates';
 import {reportError} from '../reportError';
 import {findExistingContacts} from './findExistingContacts';
+import {groupByName} from './groupByName';
 
 export interface ImportProgress {
   phase: 'reading' | 'storing' | 'merging';
@@ -80,6 +82,21 @@ export async function importInChunks<Item>(
   }
 }
 
+/** Like importInChunks, for items that become contacts. */
+export async function importNewContacts<Item>(
+  context: ServiceContext,
+  run: ImportRun,
+  items: Item[],
+  getName: (item: Item) => Pick<ContactDraft, 'firstName' | 'lastName'>,
+  storeChunk: (chunk: Item[]) => Promise<void>,
+): Promise<void> {
+  if (items.length <= IMPORT_CHUNK_SIZE) {
+    return importInChunks(run, items, storeChunk);
+  }
+  const groupedItems = await groupByName(items, getName);
+  await runBulkWrites(context.database, () => importInChunks(run, groupedItems, storeChunk));
+}
+
 /** Inserts those of `drafts` that add something, and returns the contact for each draft. */
 export async function storeDrafts(
   context: ServiceContext,
@@ -101,14 +118,19 @@ export async function storeDrafts(
 }
 
 function buildResult(run: ImportRun, merges: Merge[]): ImportResult {
-  const addedIds = new Set(run.insertedIds);
+  const mergedIds = new Set<string>();
   for (const {survivorId, absorbedId} of merges) {
-    addedIds.delete(addedIds.has(absorbedId) ? absorbedId : survivorId);
+    const mergedId = [absorbedId, survivorId].find(
+      id => run.insertedIds.has(id) && !mergedIds.has(id),
+    );
+    if (mergedId) {
+      mergedIds.add(mergedId);
+    }
   }
   return {
-    addedCount: addedIds.size,
+    addedCount: run.insertedIds.size - mergedIds.size,
     updatedCount: run.updatedCount,
-    mergedCount: run.insertedIds.size - addedIds.size,
+    mergedCount: mergedIds.size,
     unchangedCount: run.completedCount - run.insertedIds.size - run.updatedCount,
     isInterrupted: run.completedCount < run.totalCount,
   };

@@ -6,6 +6,7 @@ import {
   addProgress,
   assertAccountRestored,
   importInChunks,
+  importNewContacts,
   type ImportOptions,
   type ImportResult,
   type ImportRun,
@@ -83,8 +84,12 @@ async function applyAddressBook(
     await applyDeviceChanges(context, run, editedEntries, regionCode);
     if (addedEntries.length > 0) {
       await mapInTimeSlices(links, link => run.claimedIds.add(link.contactId));
-      await importInChunks(run, addedEntries, chunk =>
-        storeNewEntries(context, run, chunk, regionCode),
+      await importNewContacts(
+        context,
+        run,
+        addedEntries,
+        entry => entry.record,
+        chunk => storeNewEntries(context, run, chunk, regionCode),
       );
     }
   });
@@ -106,10 +111,10 @@ export function importDeviceContacts(
 
     const isInScope = ({record}: DeviceEntry): boolean =>
       scope === 'all' || scope.has(record.recordId);
-    const chosenEntries = comparison.newEntries.filter(isInScope);
+    const chosenEntries = await filterInTimeSlices(comparison.newEntries, isInScope);
     const newEntries =
       scope === 'all' ? await omitDismissedEntries(database, chosenEntries) : chosenEntries;
-    const linkedEntries = comparison.linkedEntries.filter(isInScope);
+    const linkedEntries = await filterInTimeSlices(comparison.linkedEntries, isInScope);
     const {result, oversizedCount} = await applyAddressBook(
       context,
       {...comparison, linkedEntries, newEntries},
