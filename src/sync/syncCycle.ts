@@ -1,4 +1,5 @@
 import {getTokenIssueTime} from '../api/connection';
+import {runBulkWrites} from '../database/bulkWrites';
 import {findDeviceState, storeDeviceState} from '../database/repositories/deviceState';
 import {listDocumentsToRefetch} from '../database/repositories/staleDocuments';
 import {countDocumentsToDownload, downloadCollection, refetchDocuments} from './download';
@@ -52,7 +53,7 @@ async function restoreAccount(
 ): Promise<void> {
   const totalCount = await countDocumentsToDownload(context);
   tracker.update({restoreProgress: {completedCount: 0, totalCount}});
-  await downloadChanges(context, tracker, state);
+  await runBulkWrites(context.database, () => downloadChanges(context, tracker, state));
   await context.database.runTransaction(transaction =>
     storeDeviceState(transaction, IS_RESTORED_KEY, true),
   );
