@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {inMemoryPersistence, signInWithEmailAndPassword} from 'firebase/auth';
+import {disableNetwork} from 'firebase/firestore';
 import {createEmulatorClient} from '../../dev/emulatorClient';
 import {PORTS} from '../../dev/ports';
 import {createSessionManager, type SessionManager} from '../../src/services/session/sessionManager';
@@ -137,4 +138,15 @@ describe('a stalled network at start', () => {
       contact,
     );
   });
+});
+
+it('keeps downloading while only the listeners are disconnected', async () => {
+  const {firstPhone, secondPhone, contact} = await createTwoPhones();
+  await disableNetwork(secondPhone.firebase.firestore);
+
+  await patchContact(firstPhone, contact.id, {title: 'CFO'});
+
+  expect(
+    await waitUntil(async () => (await readLocalContact(secondPhone, contact.id))?.title),
+  ).toBe('CFO');
 });

@@ -107,3 +107,8 @@ export async function assertSessionIsValid(account: AccountConnection): Promise<
 export function setFirestoreOnline(firebase: FirebaseClient, isOnline: boolean): Promise<void> {
   return isOnline ? enableNetwork(firebase.firestore) : disableNetwork(firebase.firestore);
 }
+
+export async function restartFirestoreConnection({firestore}: FirebaseClient): Promise<void> {
+  // The SDK runs these in call order.
+  await Promise.all([disableNetwork(firestore), enableNetwork(firestore)]);
+}

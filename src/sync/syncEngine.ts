@@ -5,6 +5,7 @@ import {
   isAccessError,
   isConnectionError,
   isContentionError,
+  restartFirestoreConnection,
   setFirestoreOnline,
   subscribeToIdentity,
 } from '../api/connection';
@@ -45,6 +46,7 @@ export async function createSyncEngine(context: SyncContext): Promise<SyncEngine
   let rereadTimer: ReturnType<typeof setTimeout> | undefined;
   let retryDelayMs = MIN_RETRY_DELAY_MS;
   let isRequeueRequested = false;
+  let areListenersConnected = true;
 
   function canSync(): boolean {
     const {isSignedIn, isOnline} = tracker.getConditions();
@@ -55,9 +57,19 @@ export async function createSyncEngine(context: SyncContext): Promise<SyncEngine
     rewindCollections(downloadState, COLLECTION_NAMES);
   }
 
+  // The SDK can wait a minute to reconnect its listeners, so retries restart them and poll meanwhile.
+  function retryCycle(): void {
+    if (!areListenersConnected && canSync()) {
+      restartFirestoreConnection(firebase).catch(context.reportError);
+      rewindAllCollections();
+      scheduleRetry();
+    }
+    void requestCycle();
+  }
+
   function scheduleRetry(): void {
     clearTimeout(retryTimer);
-    retryTimer = setTimeout(requestCycle, retryDelayMs);
+    retryTimer = setTimeout(retryCycle, retryDelayMs);
     retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
   }
 
@@ -76,18 +88,26 @@ export async function createSyncEngine(context: SyncContext): Promise<SyncEngine
     stopListeners = null;
   }
 
+  function handleListenerConnectionChange(isConnected: boolean): void {
+    if (isConnected === areListenersConnected) {
+      return;
+    }
+    areListenersConnected = isConnected;
+    tracker.update({isServerReachable: isConnected});
+    if (isConnected) {
+      void requestCycle();
+    } else if (canSync()) {
+      scheduleRetry();
+    }
+  }
+
   function openListeners(): void {
     stopListeners ??= listenToChanges(context, downloadState, {
       onCollectionChange(collection) {
         downloadState.changedCollections.add(collection);
         void requestCycle();
       },
-      onConnectionChange(isServerReachable) {
-        if (isServerReachable && !tracker.getConditions().isServerReachable) {
-          void requestCycle();
-        }
-        tracker.update({isServerReachable});
-      },
+      onConnectionChange: handleListenerConnectionChange,
       onError() {
         closeListeners();
         rewindAllCollections();
@@ -133,7 +153,9 @@ export async function createSyncEngine(context: SyncContext): Promise<SyncEngine
     try {
       openListeners();
       if (await runAuthenticatedCycle()) {
-        retryDelayMs = MIN_RETRY_DELAY_MS;
+        if (areListenersConnected) {
+          retryDelayMs = MIN_RETRY_DELAY_MS;
+        }
         scheduleReread();
         tracker.completeCycle();
         return true;
