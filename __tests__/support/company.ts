@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import type {Role} from '@pitchfolio/domain';
-import {doc, setDoc} from 'firebase/firestore';
+import {doc, setDoc} from 'firebase/firestore/lite';
 import {adminFirestore, createTestAccount} from './server';
 
 export type TestCompany = Awaited<ReturnType<typeof createTestCompany>>;

@@ -5,8 +5,8 @@ import {
   collection,
   connectFirestoreEmulator,
   doc,
-  getDocFromServer,
-  getDocsFromServer,
+  getDoc,
+  getDocs,
   getFirestore,
   query,
   serverTimestamp,
@@ -15,8 +15,8 @@ import {
   terminate,
   where,
   writeBatch,
-} from 'firebase/firestore';
-import {setLogLevel as setRestLogLevel} from 'firebase/firestore/lite';
+} from 'firebase/firestore/lite';
+import {setLogLevel as setListenerLogLevel} from 'firebase/firestore';
 import {EMULATOR_PROJECT_ID, getLoopbackUrl, LOOPBACK_HOST, PORTS} from '../../dev/ports';
 import {registerCleanup} from './cleanup';
 
@@ -28,7 +28,7 @@ export interface TestAccount {
 
 // The SDK logs each denied write and lost connection, which tests cause on purpose.
 setLogLevel('silent');
-setRestLogLevel('silent');
+setListenerLogLevel('silent');
 
 const adminApp = initializeApp({projectId: EMULATOR_PROJECT_ID}, 'admin');
 
@@ -42,12 +42,12 @@ registerCleanup(async () => {
 });
 
 export async function readServerDocument(collectionName: string, id: string) {
-  return (await getDocFromServer(doc(adminFirestore, collectionName, id))).data();
+  return (await getDoc(doc(adminFirestore, collectionName, id))).data();
 }
 
 /** Returns the raw documents of `ownerId`, tombstones included, each with its `id`. */
 export async function readServerDocuments(collectionName: string, ownerId: string) {
-  const snapshot = await getDocsFromServer(
+  const snapshot = await getDocs(
     query(collection(adminFirestore, collectionName), where('ownerId', '==', ownerId)),
   );
   return snapshot.docs.map((document): Record<string, any> => ({

@@ -1,5 +1,5 @@
 import type {Audience, CompanyCollection, Role} from '@pitchfolio/domain';
-import {deleteDoc, doc} from 'firebase/firestore';
+import {deleteDoc, doc} from 'firebase/firestore/lite';
 import {findDocument, selectDocuments} from '../../src/database/documents';
 import {listCompanyMembers} from '../../src/database/repositories/companyMembers';
 import {listInviteCodes} from '../../src/database/repositories/inviteCodes';

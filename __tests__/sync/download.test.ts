@@ -1,4 +1,4 @@
-import {doc, setDoc, Timestamp, updateDoc} from 'firebase/firestore';
+import {doc, setDoc, Timestamp, updateDoc} from 'firebase/firestore/lite';
 import {buildContact} from '../../src/services/contacts/buildContact';
 import {DOWNLOAD_PAGE_SIZE} from '../../src/sync/download';
 import {MAX_COMMIT_DELAY_MS} from '../../src/sync/downloadState';

@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import type {CollectionName} from '@pitchfolio/domain';
-import {doc, writeBatch} from 'firebase/firestore';
+import {doc, writeBatch} from 'firebase/firestore/lite';
 import {callFunction} from '../../../src/api/callFunction';
 import type {CompanyRequests} from '../../../src/api/company';
 import {getErrorCode} from '../../../src/api/errorCode';
