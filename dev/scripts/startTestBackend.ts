@@ -6,13 +6,18 @@ import {startTestMailServer} from '../servers/testMailServer';
 import {assertEmulatorsInstalled, assertPortsFree} from './prerequisites';
 import type {AddServer} from './runScript';
 
-/** Starts empty emulators, the scriptable SMTP server and the fake AI server. */
-export async function startTestBackend(addServer: AddServer): Promise<void> {
+/** Builds the functions, and starts the scriptable SMTP server and the fake AI server. */
+export async function startTestServers(addServer: AddServer): Promise<void> {
   assertEmulatorsInstalled();
   await assertPortsFree([...EMULATOR_PORT_NAMES, 'smtp', 'mailControl', 'ai']);
   console.log('Starting the emulators...');
   buildFunctions();
   addServer(await startTestMailServer({smtpPort: PORTS.smtp, controlPort: PORTS.mailControl}));
   addServer(await startFakeAiServer(PORTS.ai));
+}
+
+/** Starts the test servers and empty emulators. */
+export async function startTestBackend(addServer: AddServer): Promise<void> {
+  await startTestServers(addServer);
   addServer(await startEmulators());
 }
