@@ -120,6 +120,7 @@ it('creates a company whose codes can be passed on', async () => {
   await pressControl('radio', 'Create a company');
   await typeText('Company name', 'Fernway');
   await pressButton('Create company');
+  await screen.findByText('Company created');
   await screen.findByText('None yet. Create a playbook and choose who can use it.');
 
   await pressButton('Copy employee code');
@@ -158,6 +159,7 @@ it('joins only with the right code, in its role', async () => {
 
   await typeText('Invite code', formatInviteCode(company.inviteCodes.partner).toLowerCase());
   await pressButton('Join company');
+  await screen.findByText("You've joined the company");
   expect(await screen.findByLabelText('Alex Moreno (you), Partner')).toBeOnTheScreen();
   expect(screen.queryByText('Invite codes')).toBeNull();
   expect(screen.queryByRole('button', {name: 'Dana Whitfield, Admin'})).toBeNull();
@@ -170,6 +172,7 @@ it('lets a member leave', async () => {
 
   await pressButton('Leave company');
   await pressButton('Leave');
+  await screen.findByText(/^You've left/);
   expect(await screen.findByRole('button', {name: 'Join company'})).toBeOnTheScreen();
 });
 
@@ -184,6 +187,7 @@ it("lets an admin change a member's role and remove them", async () => {
   await pressButton('Sam Patel, Partner');
   await pressButton('Remove member');
   await pressButton('Remove');
+  await screen.findByText('Sam Patel was removed');
 
   expect(await screen.findByText('Members (1)')).toBeOnTheScreen();
   expect(await readServerDocument('users', member.userId)).toMatchObject({
@@ -201,6 +205,7 @@ it('has the last admin hand over before leaving', async () => {
   await screen.findByText('Choose a new admin first');
   await pressButton('Sam Patel, Employee');
   await pressButton('Leave');
+  await screen.findByText(/^You've left/);
 
   expect(await screen.findByRole('button', {name: 'Join company'})).toBeOnTheScreen();
   expect(await readServerDocument('users', successor.userId)).toMatchObject({role: 'admin'});

@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
-import {doc, getDocFromServer, Timestamp} from 'firebase/firestore/lite';
+import {doc, getDocFromServer} from 'firebase/firestore';
+import {Timestamp} from 'firebase/firestore/lite';
 import {getFunctionUrl} from '../../dev/ports';
 import {hashText} from '../../functions/src/common/hashText';
 import {
