@@ -1,3 +1,4 @@
+import {InputError} from '@pitchfolio/domain';
 import {type Query, QueryCache, QueryClient, QueryClientProvider} from '@tanstack/react-query';
 import {type ReactElement, type ReactNode, useEffect, useMemo} from 'react';
 import type {Database} from '../database/database';
@@ -12,7 +13,11 @@ function createQueryClient(): QueryClient {
   // Without gcTime 0, an editor could open on a cached result that predates the last edit.
   return new QueryClient({
     queryCache: new QueryCache({
-      onError: (error, query) => reportError(`Query ${query.queryKey[0]}`, error),
+      onError: (error, query) => {
+        if (!(error instanceof InputError)) {
+          reportError(`Query ${query.queryKey[0]}`, error);
+        }
+      },
     }),
     defaultOptions: {
       queries: {networkMode: 'always', staleTime: Infinity, gcTime: 0, retry: false},
