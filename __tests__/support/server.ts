@@ -18,6 +18,7 @@ import {
 } from 'firebase/firestore/lite';
 import {setLogLevel as setListenerLogLevel} from 'firebase/firestore';
 import {EMULATOR_PROJECT_ID, getLoopbackUrl, LOOPBACK_HOST, PORTS} from '../../dev/ports';
+import {getErrorCode} from '../../src/api/errorCode';
 import {registerCleanup} from './cleanup';
 
 export interface TestAccount {
@@ -41,14 +42,33 @@ registerCleanup(async () => {
   await deleteApp(adminApp);
 });
 
+const TRANSIENT_ERROR_CODES = ['aborted', 'internal', 'unavailable', 'unknown'];
+
+/** Under load the emulator fails the odd request. The app repeats its own, and this repeats a test's. */
+async function retryTransientFailure<Result>(
+  sendRequest: () => Promise<Result>,
+  retryCount = 3,
+): Promise<Result> {
+  try {
+    return await sendRequest();
+  } catch (error) {
+    if (retryCount === 0 || !TRANSIENT_ERROR_CODES.includes(getErrorCode(error) ?? '')) {
+      throw error;
+    }
+    return retryTransientFailure(sendRequest, retryCount - 1);
+  }
+}
+
 export async function readServerDocument(collectionName: string, id: string) {
-  return (await getDoc(doc(adminFirestore, collectionName, id))).data();
+  return (
+    await retryTransientFailure(() => getDoc(doc(adminFirestore, collectionName, id)))
+  ).data();
 }
 
 /** Returns the raw documents of `ownerId`, tombstones included, each with its `id`. */
 export async function readServerDocuments(collectionName: string, ownerId: string) {
-  const snapshot = await getDocs(
-    query(collection(adminFirestore, collectionName), where('ownerId', '==', ownerId)),
+  const snapshot = await retryTransientFailure(() =>
+    getDocs(query(collection(adminFirestore, collectionName), where('ownerId', '==', ownerId))),
   );
   return snapshot.docs.map((document): Record<string, any> => ({
     ...document.data(),
@@ -58,10 +78,12 @@ export async function readServerDocuments(collectionName: string, ownerId: strin
 
 /** Merges `fields` into a document as a function would, so that phones download it. */
 export function writeServerDocument(collectionName: string, id: string, fields: object) {
-  return setDoc(
-    doc(adminFirestore, collectionName, id),
-    {...fields, syncedAt: serverTimestamp()},
-    {merge: true},
+  return retryTransientFailure(() =>
+    setDoc(
+      doc(adminFirestore, collectionName, id),
+      {...fields, syncedAt: serverTimestamp()},
+      {merge: true},
+    ),
   );
 }
 
@@ -117,7 +139,7 @@ export async function createTestAccount({
     password,
     emailVerified: isEmailConfirmed,
   });
-  registerCleanup(() => deleteServerDocuments(userId));
+  registerCleanup(() => retryTransientFailure(() => deleteServerDocuments(userId)));
   if (profile !== null) {
     await writeServerDocument('users', userId, {
       ownerId: userId,
