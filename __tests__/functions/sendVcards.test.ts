@@ -253,7 +253,8 @@ describe('an interrupted run', () => {
     const contacts = await Promise.all(
       Array.from({length: contactCount}, () => seller.addContact()),
     );
-    const sender = await readServerDocument('users', userId);
+    // fetch creates its arrays outside Jest's realm, and the SDK refuses to write those.
+    const sender = JSON.parse(JSON.stringify(await readServerDocument('users', userId)));
     await writeServerDocument('vcardRuns', userId, {
       ownerId: userId,
       runId: 'run',

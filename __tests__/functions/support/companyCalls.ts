@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import type {CollectionName} from '@pitchfolio/domain';
-import {doc, writeBatch} from 'firebase/firestore/lite';
+import {doc, serverTimestamp, writeBatch} from 'firebase/firestore/lite';
 import {callFunction} from '../../../src/api/callFunction';
 import type {CompanyRequests} from '../../../src/api/company';
 import {getErrorCode} from '../../../src/api/errorCode';
@@ -47,7 +47,7 @@ export async function storeDocuments(
   for (const id of ids) {
     batch.set(
       doc(adminFirestore, collection, id),
-      buildDocument(collection, owner.userId, overrides),
+      buildDocument(collection, owner.userId, {...overrides, syncedAt: serverTimestamp()}),
     );
   }
   await batch.commit();
