@@ -6,6 +6,7 @@ import {createNodeSqliteAdapter} from '../../dev/fakes/nodeSqlite';
 import {type Database, openDatabase} from '../../src/database/database';
 import {selectDocuments} from '../../src/database/documents';
 import {readContactCardPage} from '../../src/database/repositories/contactCards';
+import {readHistoryPage} from '../../src/database/repositories/history';
 import {createTemporaryDirectory, registerCleanup} from '../support/cleanup';
 import {createTestContext} from '../support/testContext';
 
@@ -58,6 +59,12 @@ describe('a database of schema version 1', () => {
     );
 
     expect(page.items).toMatchObject([{contact: {firstName: 'Ana', title: 'CFO'}}]);
+  });
+
+  it('finds a note by search', async () => {
+    const page = await readHistoryPage(database, {searchQuery: 'depots'}, null);
+
+    expect(page.items).toMatchObject([{type: 'note'}]);
   });
 
   it('migrates to the schema of a new database', async () => {

@@ -4,6 +4,7 @@ import {IN_LIST} from './documents';
 import {deleteContactIndexRows, storeContactIndexRows} from './repositories/contactIndex';
 import {deleteDraftsOfDocuments} from './repositories/drafts';
 import {storeSearchableRows} from './repositories/searchTexts';
+import {deleteTrigrams} from './repositories/trigrams';
 
 // These functions add no outbox entry, so they are for the server's data. Edits use writes.ts.
 
@@ -38,6 +39,9 @@ export async function deleteDocumentRows(
 ): Promise<void> {
   if (ids.length === 0) {
     return;
+  }
+  if (collection === 'history' || collection === 'notes') {
+    await deleteTrigrams(transaction, collection, ids);
   }
   await transaction.write(collection, `DELETE FROM ${collection} WHERE id ${IN_LIST}`, [
     JSON.stringify(ids),

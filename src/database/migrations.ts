@@ -10,6 +10,7 @@ import {PLAYBOOKS_SCHEMA} from './schema/playbooks';
 import {SHARING_SCHEMA} from './schema/sharing';
 import {SYNC_SCHEMA} from './schema/sync';
 import {TASKS_SCHEMA} from './schema/tasks';
+import {TRIGRAMS_SCHEMA} from './schema/trigrams';
 import {USERS_SCHEMA} from './schema/users';
 
 /** The statements at index n migrate version n to n + 1. A released migration never changes. */
@@ -26,6 +27,7 @@ const MIGRATIONS: string[][] = [
     ...SHARING_SCHEMA,
     ...DUPLICATES_SCHEMA,
     ...COMPANY_SCHEMA,
+    ...TRIGRAMS_SCHEMA,
     ...DERIVED_COLUMNS_SCHEMA,
   ],
 ];

@@ -5,14 +5,14 @@ import {
   rankEmails,
   type RankedEmail,
 } from '@pitchfolio/domain';
+import {type Condition, joinConditions} from '../conditions';
 import type {Queryable} from '../database';
-import {IN_LIST, selectDocuments} from '../documents';
-import {buildPage, type Page, PAGE_SIZE} from '../pages';
+import {selectDocuments} from '../documents';
+import {buildPage, type Page, PAGE_SIZE, SEARCH_PAGE_SIZE} from '../pages';
 import {buildContactListSource, type ContactListScope} from './contactLists';
 import {findSurvivingContact} from './contacts';
-import {findSearchCandidates} from './contactTrigrams';
 import {getEmailScores} from './emailScores';
-import {buildSubstringPattern} from './searchTexts';
+import {buildSearchCondition} from './searchConditions';
 
 export interface ContactCardData {
   contact: Contact;
@@ -37,40 +37,39 @@ async function readCardSourcePage(
   filter: ContactFilter,
   cursor: ContactCursor | null,
 ): Promise<Page<CardSource, ContactCursor>> {
-  const {
-    from,
-    where,
-    parameters: listParameters,
-    sortValue,
-    contactId,
-  } = buildContactListSource(filter);
+  const {from, where, parameters, sortValue, contactId} = buildContactListSource(filter);
   const terms = getContactSearchTerms(filter.searchQuery ?? '');
-  const conditions = [`(${where})`, ...terms.map(() => 'contactIndex.searchText GLOB ?')];
-  const parameters = [...listParameters, ...terms.map(buildSubstringPattern)];
-  const candidatesJson = await findSearchCandidates(source, terms);
-  if (candidatesJson) {
-    conditions.push(`contactIndex.rowId ${IN_LIST}`);
-    parameters.push(candidatesJson);
-  }
+  const conditions: Condition[] = [
+    {sql: where, parameters},
+    await buildSearchCondition(source, 'contactIndex', terms),
+  ];
   if (cursor) {
-    // SQLite cannot seek an expression index by a row value alone, hence the first comparison.
-    conditions.push(`${sortValue} >= ? AND (${sortValue}, ${contactId}) > (?, ?)`);
-    parameters.push(cursor.sortValue, cursor.sortValue, cursor.contactId);
+    conditions.push({
+      // SQLite cannot seek an expression index by a row value alone, hence the first comparison.
+      sql: `${sortValue} >= ? AND (${sortValue}, ${contactId}) > (?, ?)`,
+      parameters: [cursor.sortValue, cursor.sortValue, cursor.contactId],
+    });
   }
+  const condition = joinConditions(conditions);
+  const pageSize = filter.searchQuery ? SEARCH_PAGE_SIZE : PAGE_SIZE;
 
   const rows = await source.query<ContactCursor & {followUpDueAt: number | null; document: string}>(
     `SELECT sortValue, contactId, followUpDueAt,
        (SELECT document FROM contacts WHERE rowId = page.rowId) AS document
      FROM (
        SELECT ${sortValue} AS sortValue, ${contactId} AS contactId, contactIndex.rowId, followUpDueAt
-       FROM ${from} WHERE ${conditions.join(' AND ')} ORDER BY 1, 2 LIMIT ${PAGE_SIZE}
+       FROM ${from} WHERE ${condition.sql} ORDER BY 1, 2 LIMIT ${pageSize}
      ) AS page ORDER BY 1, 2`,
-    parameters,
+    condition.parameters,
   );
-  const {nextCursor} = buildPage(rows, row => ({
-    sortValue: row.sortValue,
-    contactId: row.contactId,
-  }));
+  const {nextCursor} = buildPage(
+    rows,
+    row => ({
+      sortValue: row.sortValue,
+      contactId: row.contactId,
+    }),
+    pageSize,
+  );
   const items = rows.map(row => ({
     contact: JSON.parse(row.document),
     followUpDueAt: row.followUpDueAt,

@@ -10,7 +10,7 @@ import type {SqlValue} from '../../platform';
 import type {Transaction} from '../database';
 import {IN_LIST} from '../documents';
 import {DERIVED_COLUMNS} from '../schema/derivedColumns';
-import {deleteContactTrigrams, insertContactTrigrams} from './contactTrigrams';
+import {deleteTrigrams, insertTrigrams} from './trigrams';
 
 function buildIndexRow(contact: Contact): SqlValue[] {
   const validEmailCount = contact.emails.filter(email => isValidEmailAddress(email.address)).length;
@@ -32,7 +32,7 @@ export async function deleteContactIndexRows(
   transaction: Transaction,
   contactIds: string[],
 ): Promise<void> {
-  await deleteContactTrigrams(transaction, contactIds);
+  await deleteTrigrams(transaction, 'contactIndex', contactIds);
   for (const table of ['contactIndex', 'contactKeys']) {
     await transaction.write(table, `DELETE FROM ${table} WHERE contactId ${IN_LIST}`, [
       JSON.stringify(contactIds),
@@ -71,7 +71,7 @@ export async function storeContactIndexRows(
      ) AS contactIndex`,
     [JSON.stringify(visibleContacts.map(buildIndexRow))],
   );
-  await insertContactTrigrams(transaction, visibleIds);
+  await insertTrigrams(transaction, 'contactIndex', visibleIds);
   await transaction.write(
     'duplicateCheckQueue',
     'INSERT OR IGNORE INTO duplicateCheckQueue (contactId) SELECT value FROM json_each(?)',

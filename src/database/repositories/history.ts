@@ -1,57 +1,28 @@
-import {
-  type Contact,
-  getDisplayName,
-  getSearchTerms,
-  type HistoryItem,
-  type HistoryType,
-  type Share,
-} from '@pitchfolio/domain';
-import type {SqlValue} from '../../platform';
+import {getSearchTerms, type HistoryItem, type HistoryType} from '@pitchfolio/domain';
+import {type Condition, joinConditions} from '../conditions';
 import type {Queryable} from '../database';
 import {IN_LIST, selectDocuments} from '../documents';
 import {buildPage, type Page, PAGE_SIZE} from '../pages';
-import {buildSubstringPattern} from './searchTexts';
+import {type HistoryEntry, selectHistoryEntries} from './historyEntries';
+import {searchHistoryEntries} from './historySearch';
+
+export type {HistoryEntry};
 
 /** The tables on which a HistoryEntry depends. */
 export const HISTORY_ENTRY_TABLES = ['history', 'contacts', 'shares', 'notes'];
 
-/** A history item with what its row shows of its contact and share. */
-export interface HistoryEntry extends HistoryItem {
-  contactName: string;
-  /** False once a company contact has been withdrawn. */
-  hasContact: boolean;
-  share: Share | null;
-}
-
 export interface HistoryFilter {
   contactId?: string;
   type?: HistoryType;
-  /** Matched against the summary, the details, the note's text and the contact's name. */
+  /** Matched against the summary, the details, the note's text and the contact. */
   searchQuery?: string;
 }
 
 export type HistoryCursor = Pick<HistoryItem, 'at' | 'id'>;
 
-interface HistoryRow {
-  itemJson: string;
-  contactJson: string | null;
-  shareJson: string | null;
-}
-
-interface Condition {
-  sql: string;
-  parameters: SqlValue[];
-}
-
-// The subqueries are uncorrelated, so a search without a match runs each once, not once an item.
-const SEARCH_CONDITION = `(
-  history.searchText GLOB ?
-  OR history.contactId IN (SELECT contactId FROM contactIndex WHERE searchText GLOB ?)
-  OR history.refId IN (SELECT id FROM notes WHERE searchText GLOB ?)
-)`;
-
-function buildConditions(filter: HistoryFilter, cursor: HistoryCursor | null): Condition[] {
-  const conditions: Condition[] = [{sql: 'true', parameters: []}];
+/** Returns the condition for everything but `filter.searchQuery`. */
+function buildScopeCondition(filter: HistoryFilter, cursor: HistoryCursor | null): Condition {
+  const conditions: Condition[] = [];
   if (filter.contactId) {
     conditions.push({sql: 'history.contactId = ?', parameters: [filter.contactId]});
   }
@@ -65,43 +36,21 @@ function buildConditions(filter: HistoryFilter, cursor: HistoryCursor | null): C
   if (cursor) {
     conditions.push({sql: '(history.at, history.id) < (?, ?)', parameters: [cursor.at, cursor.id]});
   }
-  for (const term of getSearchTerms(filter.searchQuery ?? '')) {
-    const pattern = buildSubstringPattern(term);
-    conditions.push({sql: SEARCH_CONDITION, parameters: [pattern, pattern, pattern]});
-  }
-  return conditions;
-}
-
-function buildEntry(row: HistoryRow): HistoryEntry {
-  const item: HistoryItem = JSON.parse(row.itemJson);
-  const contact: Contact | null = JSON.parse(row.contactJson ?? 'null');
-  return {
-    ...item,
-    contactName: contact ? getDisplayName(contact) : (item.contactName ?? ''),
-    hasContact: contact !== null,
-    share: JSON.parse(row.shareJson ?? 'null'),
-  };
+  return joinConditions(conditions);
 }
 
 /** Returns up to `limit` entries that match `filter`, newest first. */
-export async function listHistoryEntries(
+export function listHistoryEntries(
   source: Queryable,
   filter: HistoryFilter,
   limit: number,
   cursor: HistoryCursor | null = null,
 ): Promise<HistoryEntry[]> {
-  const conditions = buildConditions(filter, cursor);
-  const rows = await source.query<HistoryRow>(
-    `SELECT history.document AS itemJson, contacts.document AS contactJson,
-       shares.document AS shareJson
-     FROM history
-     LEFT JOIN contacts ON contacts.id = history.contactId
-     LEFT JOIN shares ON shares.id = history.refId
-     WHERE ${conditions.map(condition => condition.sql).join(' AND ')}
-     ORDER BY history.at DESC, history.id DESC LIMIT ?`,
-    [...conditions.flatMap(condition => condition.parameters), limit],
-  );
-  return rows.map(buildEntry);
+  const scope = buildScopeCondition(filter, cursor);
+  const terms = getSearchTerms(filter.searchQuery ?? '');
+  return terms.length > 0
+    ? searchHistoryEntries(source, scope, terms, limit)
+    : selectHistoryEntries(source, [scope], limit);
 }
 
 export async function readHistoryPage(

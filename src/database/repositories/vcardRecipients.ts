@@ -2,7 +2,7 @@ import type {Contact} from '@pitchfolio/domain';
 import type {Queryable} from '../database';
 import {IN_LIST} from '../documents';
 import {buildPage, type Page, PAGE_SIZE} from '../pages';
-import {buildSubstringPattern} from './searchTexts';
+import {buildSearchCondition} from './searchConditions';
 
 export interface VcardRecipientCounts {
   recipientCount: number;
@@ -45,13 +45,13 @@ export async function listReachableContacts(
   {ownerId, searchTerms}: {ownerId: string; searchTerms: string[]},
   cursor: VcardRecipientCursor | null,
 ): Promise<Page<Contact, VcardRecipientCursor>> {
+  const search = await buildSearchCondition(source, 'contactIndex', searchTerms);
   const rows = await source.query<{sortKey: string; contactId: string; document: string}>(
     `SELECT sortKey, contactId, (SELECT document FROM contacts WHERE id = contactId) AS document
      FROM contactIndex
-     WHERE (sortKey, contactId) > (?, ?) ${'AND searchText GLOB ? '.repeat(searchTerms.length)}
-       AND ownerId = ? AND ${IS_REACHABLE}
+     WHERE (sortKey, contactId) > (?, ?) AND ${search.sql} AND ownerId = ? AND ${IS_REACHABLE}
      ORDER BY sortKey, contactId LIMIT ${PAGE_SIZE}`,
-    [...(cursor ?? ['', '']), ...searchTerms.map(buildSubstringPattern), ownerId],
+    [...(cursor ?? ['', '']), ...search.parameters, ownerId],
   );
   const {nextCursor} = buildPage(rows, (row): VcardRecipientCursor => [row.sortKey, row.contactId]);
   return {items: rows.map(row => JSON.parse(row.document)), nextCursor};

@@ -1,7 +1,3 @@
-/** The bits that JavaScript's bitwise operators have besides the sign. */
-export const TRIGRAM_BLOCK_SIZE = 31;
-export const BLOCKS_PER_SEGMENT = 8;
-
 export const CONTACTS_SCHEMA: string[] = [
   `CREATE TABLE contacts (
     rowId INTEGER PRIMARY KEY,
@@ -42,16 +38,6 @@ export const CONTACTS_SCHEMA: string[] = [
   'CREATE INDEX uncontactedContactIndex ON contactIndex (ownerId, sortKey, contactId) WHERE lastContactedAt IS NULL',
   'CREATE INDEX sharedContactIndex ON contactIndex (sortKey, contactId) WHERE isShared',
   'CREATE INDEX invalidContactIndex ON contactIndex (ownerId, sortKey, contactId) WHERE hasInvalidDetail OR bouncedEmailCount > 0',
-  // Bit n of `rowMask` is set when row n of `block` in `contactIndex` has a trigram with the hash
-  // `trigram`. A segment is a run of blocks. It leads the key, so that an import writes only the
-  // last pages of the table, and a search seeks once in each.
-  `CREATE TABLE contactTrigrams (
-    segment INTEGER NOT NULL,
-    trigram INTEGER NOT NULL,
-    block INTEGER NOT NULL,
-    rowMask INTEGER NOT NULL,
-    PRIMARY KEY (segment, trigram, block)
-  ) WITHOUT ROWID`,
   // The duplicate keys of each contact in `contactIndex`.
   `CREATE TABLE contactKeys (
     key TEXT NOT NULL,

@@ -1,6 +1,7 @@
 export const HISTORY_SCHEMA: string[] = [
   `CREATE TABLE history (
-    id TEXT PRIMARY KEY,
+    rowId INTEGER PRIMARY KEY,
+    id TEXT NOT NULL UNIQUE,
     contactId TEXT AS (document ->> 'contactId') STORED,
     type TEXT AS (document ->> 'type') STORED,
     refId TEXT AS (document ->> 'refId') STORED,

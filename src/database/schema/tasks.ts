@@ -1,6 +1,7 @@
 export const TASKS_SCHEMA: string[] = [
   `CREATE TABLE notes (
-    id TEXT PRIMARY KEY,
+    rowId INTEGER PRIMARY KEY,
+    id TEXT NOT NULL UNIQUE,
     contactId TEXT AS (document ->> 'contactId') STORED,
     createdAt INTEGER AS (document ->> 'createdAt') STORED,
     searchText TEXT NOT NULL,

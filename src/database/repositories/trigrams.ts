@@ -1,17 +1,19 @@
 /* eslint-disable no-bitwise */
 import type {Queryable, Transaction} from '../database';
 import {IN_LIST} from '../documents';
-import {BLOCKS_PER_SEGMENT, TRIGRAM_BLOCK_SIZE} from '../schema/contacts';
+import {
+  BLOCKS_PER_SEGMENT,
+  type SearchableTable,
+  TRIGRAM_BLOCK_SIZE,
+  TRIGRAM_TABLES,
+} from '../schema/trigrams';
 
-// A substring index for contact search, because the phone's SQLite has no FTS5.
+// A substring index for search, because the phone's SQLite has no FTS5.
 
 const TRIGRAM_LENGTH = 3;
 const HASH_BITS_PER_CHARACTER = 5;
 const HASH_COUNT = 1 << (TRIGRAM_LENGTH * HASH_BITS_PER_CHARACTER);
 const MAX_LOOKUP_COUNT = 4;
-
-/** With more candidates than this, scanning a list in its order fills a page sooner. */
-export const MAX_CANDIDATE_COUNT = 500;
 
 /** Returns a hash of each trigram in `words`. A collision only adds a candidate. */
 function getTrigrams(words: string[]): number[] {
@@ -50,16 +52,17 @@ const SELECT_SERIALIZED_ROWS = `
     CAST(blocks.key AS INTEGER) AS block, packed.value / ${HASH_COUNT} AS rowMask
   FROM json_each(?) AS blocks, json_each(blocks.value) AS packed WHERE true`;
 
-/** Returns the parameter of SELECT_SERIALIZED_ROWS, or null when none of `contactIds` is indexed. */
+/** Returns the parameter of SELECT_SERIALIZED_ROWS, or null when `table` has none of `ids`. */
 async function serializeTrigramRows(
   source: Queryable,
-  contactIds: string[],
+  table: SearchableTable,
+  ids: string[],
 ): Promise<string | null> {
   const blocks = await source.query<{block: number; textsJson: string}>(
     `SELECT rowId / ${TRIGRAM_BLOCK_SIZE} AS block,
        json_group_object(rowId % ${TRIGRAM_BLOCK_SIZE}, searchText) AS textsJson
-     FROM contactIndex WHERE contactId ${IN_LIST} GROUP BY block`,
-    [JSON.stringify(contactIds)],
+     FROM ${table} WHERE ${table === 'contactIndex' ? 'contactId' : 'id'} ${IN_LIST} GROUP BY block`,
+    [JSON.stringify(ids)],
   );
   const rowsByBlock = Object.fromEntries(
     blocks.map(({block, textsJson}) => [block, buildBlockRows(JSON.parse(textsJson))]),
@@ -67,87 +70,92 @@ async function serializeTrigramRows(
   return blocks.length > 0 ? JSON.stringify(rowsByBlock) : null;
 }
 
-/** Call it after inserting the `contactIndex` rows of `contactIds`. */
-export async function insertContactTrigrams(
+/** Call it after storing the rows of the documents with `ids` in `table`. */
+export async function insertTrigrams(
   transaction: Transaction,
-  contactIds: string[],
+  table: SearchableTable,
+  ids: string[],
 ): Promise<void> {
   await transaction.write(
-    'contactTrigrams',
-    `INSERT INTO contactTrigrams ${SELECT_SERIALIZED_ROWS}
+    TRIGRAM_TABLES[table],
+    `INSERT INTO ${TRIGRAM_TABLES[table]} ${SELECT_SERIALIZED_ROWS}
      ON CONFLICT DO UPDATE SET rowMask = rowMask | excluded.rowMask`,
-    [await serializeTrigramRows(transaction, contactIds)],
+    [await serializeTrigramRows(transaction, table, ids)],
   );
 }
 
-/** Call it before deleting the `contactIndex` rows of `contactIds`. */
-export async function deleteContactTrigrams(
+/** Call it before replacing or deleting the rows of the documents with `ids` in `table`. */
+export async function deleteTrigrams(
   transaction: Transaction,
-  contactIds: string[],
+  table: SearchableTable,
+  ids: string[],
 ): Promise<void> {
-  const rowsJson = await serializeTrigramRows(transaction, contactIds);
+  const rowsJson = await serializeTrigramRows(transaction, table, ids);
   if (!rowsJson) {
     return;
   }
+  const trigramTable = TRIGRAM_TABLES[table];
   // Every row conflicts. As an UPDATE ... FROM, SQLite would scan the segment instead of seeking.
   await transaction.write(
-    'contactTrigrams',
-    `INSERT INTO contactTrigrams ${SELECT_SERIALIZED_ROWS}
+    trigramTable,
+    `INSERT INTO ${trigramTable} ${SELECT_SERIALIZED_ROWS}
      ON CONFLICT DO UPDATE SET rowMask = rowMask & ~excluded.rowMask`,
     [rowsJson],
   );
   await transaction.write(
-    'contactTrigrams',
-    `DELETE FROM contactTrigrams WHERE rowMask = 0
+    trigramTable,
+    `DELETE FROM ${trigramTable} WHERE rowMask = 0
      AND (segment, trigram, block) IN (SELECT segment, trigram, block FROM (${SELECT_SERIALIZED_ROWS}))`,
     [rowsJson],
   );
 }
 
-/** Returns each block that has all of `trigrams`, with the mask of its rows that have them all. */
+/** Returns up to `limit` blocks that have all of `trigrams`, each with the mask of the rows that do. */
 async function selectCommonMasks(
   source: Queryable,
+  table: SearchableTable,
   trigrams: number[],
+  limit: number,
 ): Promise<{blocks: number[]; masks: number[]}> {
   const aliases = trigrams.map((_, index) => `trigram${index}`);
-  const commonMask = aliases.map(alias => `${alias}.rowMask`).join(' & ');
   const joins = aliases.map(
-    alias => `CROSS JOIN contactTrigrams AS ${alias}
+    alias => `CROSS JOIN ${TRIGRAM_TABLES[table]} AS ${alias}
       ON ${alias}.segment = segments.segment AND ${alias}.trigram = ? AND ${alias}.block = trigram0.block`,
   );
   const [row] = await source.query<{blocks: string; masks: string}>(
     `WITH RECURSIVE segments (segment) AS (
-       SELECT 0 UNION ALL SELECT segment + 1 FROM segments
-       WHERE segment < (SELECT max(rowId) / ${TRIGRAM_BLOCK_SIZE * BLOCKS_PER_SEGMENT} FROM contactIndex)
+       SELECT max(rowId) / ${TRIGRAM_BLOCK_SIZE * BLOCKS_PER_SEGMENT} FROM ${table}
+       UNION ALL SELECT segment - 1 FROM segments WHERE segment > 0
      )
-     SELECT json_group_array(trigram0.block) AS blocks, json_group_array(${commonMask}) AS masks
-     FROM segments ${joins.join(' ')} WHERE ${commonMask}`,
+     SELECT json_group_array(block) AS blocks, json_group_array(commonMask) AS masks FROM (
+       SELECT trigram0.block, ${aliases.map(alias => `${alias}.rowMask`).join(' & ')} AS commonMask
+       FROM segments ${joins.join(' ')} WHERE commonMask LIMIT ${limit}
+     )`,
     trigrams,
   );
   return {blocks: JSON.parse(row.blocks), masks: JSON.parse(row.masks)};
 }
 
 /**
- * Returns a JSON array with the `rowId` of every contact that may contain all of `terms`, or null
- * when they are too short or too common to narrow the search.
+ * Returns the `rowId` of every row of `table` that may contain all of `terms`, or null when they
+ * are too short for the index or more than `maxCount` rows may.
  */
-export async function findSearchCandidates(
+export async function findCandidateRowIds(
   source: Queryable,
+  table: SearchableTable,
   terms: string[],
-): Promise<string | null> {
+  maxCount: number,
+): Promise<number[] | null> {
   const trigrams = getTrigrams(terms);
   if (trigrams.length === 0) {
     return null;
   }
   // Each trigram costs a lookup in every block, and adjacent ones select much the same rows.
   const lastIndex = trigrams.length - 1;
-  const spacedTrigrams = trigrams.filter(
-    (_, index) => index === 0 || (lastIndex - index) % TRIGRAM_LENGTH === 0,
-  );
-  const {blocks, masks} = await selectCommonMasks(
-    source,
-    spacedTrigrams.slice(0, MAX_LOOKUP_COUNT),
-  );
+  const spacedTrigrams = trigrams
+    .filter((_, index) => index === 0 || (lastIndex - index) % TRIGRAM_LENGTH === 0)
+    .slice(0, MAX_LOOKUP_COUNT);
+  const {blocks, masks} = await selectCommonMasks(source, table, spacedTrigrams, maxCount + 1);
 
   const rowIds: number[] = [];
   for (let index = 0; index < blocks.length; index++) {
@@ -155,9 +163,9 @@ export async function findSearchCandidates(
       const lowestBitIndex = 31 - Math.clz32(mask & -mask);
       rowIds.push(blocks[index] * TRIGRAM_BLOCK_SIZE + lowestBitIndex);
     }
-    if (rowIds.length > MAX_CANDIDATE_COUNT) {
+    if (rowIds.length > maxCount) {
       return null;
     }
   }
-  return JSON.stringify(rowIds);
+  return rowIds;
 }

@@ -10,7 +10,8 @@ import {buildContact} from '../../services/contacts/buildContact';
 import {selectDocuments} from '../documents';
 import {deleteDocuments, insertDocuments, updateDocument} from '../writes';
 import {readContactPage} from './contactCards';
-import {findSearchCandidates, MAX_CANDIDATE_COUNT} from './contactTrigrams';
+import {MAX_CANDIDATE_COUNT} from './searchConditions';
+import {findCandidateRowIds} from './trigrams';
 
 async function insertContacts(context: TestContext, firstNames: string[]) {
   const contacts = firstNames.map(firstName => buildContact(context, buildTestDraft({firstName})));
@@ -64,7 +65,9 @@ it('finds every match of a term that is too common for the index', async () => {
   const context = await createTestContext();
   await insertContacts(context, Array(MAX_CANDIDATE_COUNT + 5).fill('Maria'));
 
-  expect(await findSearchCandidates(context.database, ['maria'])).toBeNull();
+  expect(
+    await findCandidateRowIds(context.database, 'contactIndex', ['maria'], MAX_CANDIDATE_COUNT),
+  ).toBeNull();
   expect(await searchContactIds(context, 'maria')).toHaveLength(MAX_CANDIDATE_COUNT + 5);
 });
 
