@@ -32,30 +32,18 @@ module.exports = {
   testTimeout: 60_000,
   // Emulator tests mostly wait, so no core is reserved for the main process.
   maxWorkers: '100%',
+  // Each project transforms its modules anew, so there is one for each environment and no more.
   projects: [
     {
       ...nodeProject,
-      displayName: 'unit',
-      testMatch: ['<rootDir>/{dev,domain,functions,src}/**/*.test.ts'],
+      displayName: 'node',
+      testMatch: ['<rootDir>/**/*.test.ts'],
       testPathIgnorePatterns: ['/node_modules/', '<rootDir>/src/platform/native/'],
     },
     {
       ...reactNativeProject,
-      displayName: 'component',
-      testMatch: [
-        '<rootDir>/{dev,src}/**/*.test.tsx',
-        '<rootDir>/src/platform/native/**/*.test.ts',
-      ],
-    },
-    {
-      ...nodeProject,
-      displayName: 'server',
-      testMatch: ['<rootDir>/__tests__/{functions,rules,sync}/**/*.test.ts'],
-    },
-    {
-      ...reactNativeProject,
-      displayName: 'acceptance',
-      testMatch: ['<rootDir>/__tests__/acceptance/**/*.test.tsx'],
+      displayName: 'react-native',
+      testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/src/platform/native/**/*.test.ts'],
     },
   ],
 };

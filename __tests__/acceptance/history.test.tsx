@@ -94,10 +94,10 @@ it('leaves a follow-up in place when its history item is deleted', async () => {
 });
 
 it("leaves selection mode on Android's back button", async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
   await renderAppWithHistory();
   await openTab('Recents');
   await screen.findByRole('heading', {name: 'Today'});
-  jest.replaceProperty(Platform, 'OS', 'android');
   const addListenerSpy = jest.spyOn(BackHandler, 'addEventListener');
   await pressButton('Select items');
   await waitFor(() => expect(addListenerSpy).toHaveBeenCalled());

@@ -92,6 +92,6 @@ export async function startTestClient(
 /** Opens `account` on a new phone, and waits for its first download. */
 export async function createTestClient(account: TestAccount, options?: TestClientOptions) {
   const client = await startTestClient(account, options);
-  await syncClients(client);
+  await waitUntil(() => client.sync.getStatus().state === 'synced');
   return client;
 }

@@ -72,7 +72,7 @@ async function checkBundle(platform: string): Promise<void> {
     '--entry-file=index.js',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
-    `--max-workers=${availableParallelism()}`,
+    `--max-workers=${Math.ceil(availableParallelism() / PLATFORMS.length)}`,
   ]);
 
   const sourceMap: {sources: string[]} = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
@@ -94,7 +94,8 @@ void runScript(async () => {
   await checkAutolinking();
   for (const platform of PLATFORMS) {
     await checkCodegen(platform);
-    await checkBundle(platform);
   }
+  // hermesc uses one core, so the platforms run side by side.
+  await Promise.all(PLATFORMS.map(checkBundle));
   return 0;
 });

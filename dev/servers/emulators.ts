@@ -5,6 +5,7 @@ import {FUNCTION_SECRETS, FUNCTION_SETTINGS} from '../functionSettings';
 import {getOutputPath, PROJECT_DIRECTORY} from '../paths';
 import {EMULATOR_PROJECT_ID, PORTS, type Ports} from '../ports';
 import {NOT_FOUND_RESPONSE, type RunningServer, startJsonServer} from './jsonServer';
+import {startListenerHeartbeat} from './listenerHeartbeat';
 import {startProcessServer} from './processServer';
 
 export const EMULATOR_PORT_NAMES: (keyof Ports)[] = [
@@ -70,8 +71,10 @@ export async function startEmulators(dataDirectory?: string): Promise<RunningSer
     // The second alternative is the prompt for a parameter that FUNCTION_SETTINGS lacks.
     failurePattern: /Failed to load function definition|Enter an? \w+ value for/,
   });
+  const heartbeat = startListenerHeartbeat();
   return {
     async close() {
+      await heartbeat.close();
       await emulators.close();
       await requestSink.close();
     },
