@@ -8,7 +8,7 @@ import {findCandidateRowIds} from './trigrams';
 const MAX_TERM_LENGTH = 10_000;
 
 /** With more candidates than this, scanning a contact list in its order fills a page sooner. */
-export const MAX_CANDIDATE_COUNT = 500;
+export const MAX_CANDIDATE_COUNT = 250;
 
 export interface SearchCondition extends Condition {
   /** The number of rows that the trigram index left to test, or Infinity when it was of no use. */
@@ -18,7 +18,8 @@ export interface SearchCondition extends Condition {
 /** Tests that a row of `table` contains `term`. GLOB scans in half the time of instr(). */
 export function buildTermCondition(table: SearchableTable, term: string): Condition {
   const escapedTerm = term.slice(0, MAX_TERM_LENGTH).replace(/[*?[]/g, '[$&]');
-  return {sql: `${table}.searchText GLOB ?`, parameters: [`*${escapedTerm}*`]};
+  // SQLite prepares a statement twice when a parameter is the whole pattern.
+  return {sql: `${table}.searchText GLOB '*' || ? || '*'`, parameters: [escapedTerm]};
 }
 
 /** Selects the rows of `table` that contain all of `terms`, through its index when few may. */
