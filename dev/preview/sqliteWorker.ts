@@ -11,8 +11,6 @@ const databasesByFileName = new Map<string, Database>();
 const sqliteWorker = {
   async openDatabase(fileName: string): Promise<void> {
     const database = new (await poolPromise).OpfsSAHPoolDb(`/${fileName}`);
-    // This file system has no shared memory, so a write-ahead log needs an exclusive lock.
-    database.exec('PRAGMA locking_mode = EXCLUSIVE');
     databasesByFileName.set(fileName, database);
   },
   executeStatement(fileName: string, sql: string, parameters: SqlValue[]): unknown[] {

@@ -15,6 +15,7 @@ import {
   Timestamp,
   where,
 } from 'firebase/firestore/lite';
+import {mapInTimeSlices} from '../utils/timeSlices';
 import {awaitResponse} from './awaitResponse';
 import {type AccountConnection, fetchIsSessionValid, isAccessError} from './connection';
 
@@ -88,7 +89,7 @@ export async function fetchChanges<Name extends CollectionName>(
   const pageQuery = query(buildChangesQuery(account, collection, cursor), limit(pageSize));
   const {docs} = await awaitResponse(account.network, () => getDocs(pageQuery));
   return {
-    documents: docs.map(documentSnapshot => parseSnapshot(collection, documentSnapshot)),
+    documents: await mapInTimeSlices(docs, snapshot => parseSnapshot(collection, snapshot)),
     cursors: docs.map(getCursor),
   };
 }

@@ -10,6 +10,8 @@ export const BULK_PRAGMAS = ['PRAGMA cache_size = -48000', 'PRAGMA wal_autocheck
 export const TRUNCATE_LOG_PRAGMA = 'PRAGMA wal_checkpoint(TRUNCATE)';
 
 export const INITIAL_PRAGMAS = [
+  // The file has one connection, so it needs no shared memory and no lock for each statement.
+  'PRAGMA locking_mode = EXCLUSIVE',
   'PRAGMA journal_mode = WAL',
   // A commit lost to a power cut would make the outbox reuse an uploaded sequence number.
   'PRAGMA synchronous = FULL',

@@ -28,7 +28,8 @@ export const CONTACTS_SCHEMA: string[] = [
     followUpDueAt INTEGER,
     bouncedEmailCount INTEGER NOT NULL
   )`,
-  'CREATE INDEX contactIndexByName ON contactIndex (sortKey, contactId, searchText)',
+  // Holds every column that a page of cards or a search reads.
+  'CREATE INDEX contactIndexByName ON contactIndex (sortKey, contactId, searchText, followUpDueAt)',
   'CREATE INDEX contactIndexByActivity ON contactIndex (-lastActivityAt, contactId)',
   `CREATE INDEX contactIndexByLastContact ON contactIndex (lastContactedAt, contactId)
    WHERE lastContactedAt IS NOT NULL AND actionDueAt IS NULL AND followUpDueAt IS NULL`,

@@ -18,5 +18,9 @@ export async function groupByName<Item>(
     group.push(item);
     groups.set(prefix, group);
   });
-  return [...groups.values()].flat();
+  const groupedItems: Item[] = [];
+  await mapInTimeSlices([...groups.values()], group =>
+    group.forEach(item => groupedItems.push(item)),
+  );
+  return groupedItems;
 }
