@@ -65,6 +65,7 @@ export async function startTcpProxy(targetPort: number) {
   return {
     port: (server.address() as AddressInfo).port,
     setMode,
+    hasOpenConnection: () => sockets.size > 0,
     /** Switches to `nextMode` just before forwarding request bytes that contain `text`. */
     setModeAtRequestText(text: string, nextMode: ProxyMode) {
       return new Promise<void>(resolve => {

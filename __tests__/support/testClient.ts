@@ -12,6 +12,9 @@ import type {TestAccount} from './server';
 import {createHeadlessAdapters} from './testContext';
 import {waitUntil} from './waitUntil';
 
+// The Firestore emulator can corrupt a listener stream when a commit coincides with a new listener.
+jest.retryTimes(1, {logErrorsBeforeRetry: true});
+
 export interface TestClientOptions {
   ports?: EmulatorClientOptions['ports'];
   /** Reuses the database files of an earlier client. */

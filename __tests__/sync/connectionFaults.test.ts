@@ -1,13 +1,19 @@
 import {randomUUID} from 'node:crypto';
 import {inMemoryPersistence, signInWithEmailAndPassword} from 'firebase/auth';
-import {disableNetwork} from 'firebase/firestore';
+import {disableNetwork, doc, getDocFromServer} from 'firebase/firestore';
 import {createEmulatorClient} from '../../dev/emulatorClient';
 import {PORTS} from '../../dev/ports';
+import {setFirestoreOnline} from '../../src/api/connection';
 import {createSessionManager, type SessionManager} from '../../src/services/session/sessionManager';
 import {createTemporaryDirectory, registerCleanup} from '../support/cleanup';
 import {createTestAccount, readServerDocument, readServerDocuments} from '../support/server';
 import {startTcpProxy} from '../support/tcpProxy';
-import {createTestClient, disconnectFirebase, syncClients} from '../support/testClient';
+import {
+  connectFirebase,
+  createTestClient,
+  disconnectFirebase,
+  syncClients,
+} from '../support/testClient';
 import {createHeadlessAdapters, insertTestContact} from '../support/testContext';
 import {waitUntil} from '../support/waitUntil';
 import {
@@ -149,4 +155,16 @@ it('keeps downloading while only the listeners are disconnected', async () => {
   expect(
     await waitUntil(async () => (await readLocalContact(secondPhone, contact.id))?.title),
   ).toBe('CFO');
+});
+
+it('abandons no listener stream when a connected client is set online', async () => {
+  const account = await createTestAccount();
+  const proxy = await startTcpProxy(PORTS.firestore);
+  const firebase = await connectFirebase(account, {firestore: proxy.port});
+  await getDocFromServer(doc(firebase.firestore, 'users', account.userId));
+
+  await setFirestoreOnline(firebase, true);
+  await disconnectFirebase(firebase);
+
+  await expect(waitUntil(() => !proxy.hasOpenConnection())).resolves.toBe(true);
 });

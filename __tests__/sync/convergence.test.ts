@@ -19,6 +19,9 @@ const FIRST_SEED = Number(process.env.SYNC_SEED ?? 1);
 const SINGLE_PHONE_STEP_COUNT = 7;
 const SEQUENCE_TIMEOUT_MS = 180_000;
 
+// The property needs no listener, and a repeat could hide a race in the app.
+jest.retryTimes(0);
+
 const OPERATION_WEIGHTS: Record<Step['operation'], number> = {
   addContact: 8,
   editTitle: 1,

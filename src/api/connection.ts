@@ -103,9 +103,20 @@ export async function assertSessionIsValid(account: AccountConnection): Promise<
   }
 }
 
+const offlineClients = new WeakSet<FirebaseClient>();
+
 /** Following the device's network state spares the SDK its reconnection backoff. */
-export function setFirestoreOnline(firebase: FirebaseClient, isOnline: boolean): Promise<void> {
-  return isOnline ? enableNetwork(firebase.firestore) : disableNetwork(firebase.firestore);
+export async function setFirestoreOnline(
+  firebase: FirebaseClient,
+  isOnline: boolean,
+): Promise<void> {
+  if (!isOnline) {
+    offlineClients.add(firebase);
+    await disableNetwork(firebase.firestore);
+  } else if (offlineClients.delete(firebase)) {
+    // On a client that is already online, this call would abandon the open stream for a second one.
+    await enableNetwork(firebase.firestore);
+  }
 }
 
 export async function restartFirestoreConnection({firestore}: FirebaseClient): Promise<void> {
